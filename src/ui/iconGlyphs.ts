@@ -1,0 +1,33 @@
+/** Code points of the Material Design Icons in use. After a change, run `npm run generate:fonts`. */
+export const ICON_GLYPHS = {
+  'alert-circle-outline': 0xf05d6,
+  'arrow-left': 0xf004d,
+  barley: 0xf0073,
+  'basket-outline': 0xf1181,
+  'bread-slice-outline': 0xf0cef,
+  'cake-variant-outline': 0xf17f0,
+  check: 0xf012c,
+  'chevron-down': 0xf0140,
+  'chevron-right': 0xf0142,
+  'clipboard-text-outline': 0xf0a38,
+  close: 0xf0156,
+  'cog-outline': 0xf08bb,
+  'cube-outline': 0xf01a7,
+  'egg-outline': 0xf13f2,
+  'help-circle-outline': 0xf0625,
+  'information-outline': 0xf02fd,
+  magnify: 0xf0349,
+  'peanut-outline': 0xf0ffe,
+  pin: 0xf0403,
+  'pin-off-outline': 0xf0930,
+  'pin-outline': 0xf0931,
+  rice: 0xf07ea,
+  'shaker-outline': 0xf110f,
+  'shield-lock-outline': 0xf0ccc,
+  stove: 0xf04de,
+  'swap-horizontal': 0xf04e1,
+  'trash-can-outline': 0xf0a7a,
+  'water-outline': 0xf0e0a,
+};
+
+export type IconName = keyof typeof ICON_GLYPHS;
