@@ -14,9 +14,18 @@ export interface RecipeOptions {
   corrections?: ReadonlyMap<string, LineCorrection>;
 }
 
-/** One meaning of an ambiguous unit: "T" in capitals, a pint, a quart, or ounces of milk. */
+/** One meaning of an ambiguous unit: "T" in capitals, a pint, quart or gallon, or ounces of milk. */
 export type UnitReading =
-  'tbsp' | 'tsp' | 'pintUs' | 'pintUk' | 'quartUs' | 'quartUk' | 'oz' | 'floz';
+  | 'tbsp'
+  | 'tsp'
+  | 'pintUs'
+  | 'pintUk'
+  | 'quartUs'
+  | 'quartUk'
+  | 'gallonUs'
+  | 'gallonUk'
+  | 'oz'
+  | 'floz';
 
 /** Whether the weight in "4 fillets (6 oz)" is that of each item or of all items. */
 export type WeightScope = 'each' | 'total';
@@ -134,6 +143,9 @@ export interface TextLine extends BaseLine {
 }
 
 export type RecipeLine = ConvertedLine | ScaledLine | UnresolvedLine | TemperatureLine | TextLine;
+
+/** The fields that are specific to one kind of line. */
+export type LineDetails<Line extends RecipeLine> = Omit<Line, keyof BaseLine>;
 
 /** The result of checkRecipeSize for a text that is too large. */
 export interface RecipeSizeError {

@@ -1,0 +1,113 @@
+import { addCountReading } from './addCountReading';
+import { type ClassifiedClause, classifyClauses } from './classifyClauses';
+import { collectQuantities, inferWeightScope } from './collectQuantities';
+import { locateAmount } from './locateAmount';
+import { type IngredientMatch, matchIngredient } from './matchIngredient';
+import { splitClauses } from './splitClauses';
+import { EQUIPMENT_WORDS, NOT_LEVEL_WORDS, UNIT_SIZE_WORDS } from './tables/lineWords';
+import { getValue, joinTokens, listStems, type Token, tokenize } from './tokenize';
+import type { WeightScope } from './types';
+import { isCount, listTerms, type WrittenQuantity } from './writtenQuantity';
+
+/** What an ingredient line states, independent of any option or correction. */
+export interface IngredientLine {
+  /** The first amount: a count or a measure. */
+  firstQuantity: WrittenQuantity;
+  /** The equivalent measures of the line, in order. */
+  quantities: WrittenQuantity[];
+  /** Whether quantities measure each counted item or all of them; null when that is ambiguous. */
+  weightScope: WeightScope | null;
+  match: IngredientMatch;
+  name: string;
+  /** The name with the size of each item: "(8 oz) packages cream cheese". */
+  itemName: string;
+  isLevel: boolean;
+  hasExtraAmount: boolean;
+}
+
+/** A longer line is prose. The limit also bounds the time that one line takes. */
+const MAXIMUM_LINE_LENGTH = 400;
+const EMPTY_BRACKETS = / ?[([][ ,;/]*[)\]]/g;
+const DANGLING_PUNCTUATION = /^(?:[ ,;:/)\]|=-]|of )+|[ ,;:/|=-]+$|[,;] ?(?=[,;)])/gi;
+
+function formatName(tokens: readonly Token[]): string {
+  return joinTokens(tokens).replace(EMPTY_BRACKETS, '').replace(DANGLING_PUNCTUATION, '');
+}
+
+/** Removes the restated amounts, which a multiplier would falsify. */
+function removeQuantities(tokens: readonly Token[], clauses: readonly ClassifiedClause[]): Token[] {
+  const removedTokens = new Set(
+    clauses
+      .filter(({ role }) => role === 'equivalent' || role === 'addend')
+      .flatMap(({ before, quantityTokens, after, description }) =>
+        [...before, ...quantityTokens, ...after].filter((token) => !description.includes(token)),
+      ),
+  );
+  return tokens.filter((token) => !removedTokens.has(token));
+}
+
+/** Whether the line sizes a piece of equipment: "2 lb loaf tin", unlike "400 g tin". */
+function describesEquipment(clauses: readonly ClassifiedClause[]): boolean {
+  const nameClause = clauses.find(
+    (clause) => clause.bracketGroup === 0 && clause.description.length > 0,
+  );
+  const words = listStems(nameClause?.description ?? []);
+  return words.length > 1 && EQUIPMENT_WORDS.has(words.at(-1) ?? '');
+}
+
+/** Whether a count follows the measure: "400 g tin x 2". */
+function hasTrailingFactor(tokens: readonly Token[]): boolean {
+  return tokens.some(
+    (token, index) =>
+      ['x', '×'].includes(token.value) &&
+      tokens[index + 1]?.type === 'number' &&
+      tokens[index - 1]?.type !== 'number' &&
+      ['', ')', ','].includes(getValue(tokens, index + 2)),
+  );
+}
+
+/** Parses a line that gives an amount of an ingredient. Returns null for any other line. */
+export function parseIngredientLine(text: string): IngredientLine | null {
+  const located = text.length <= MAXIMUM_LINE_LENGTH ? locateAmount(tokenize(text)) : null;
+  if (located === null) return null;
+
+  const { tokens, startIndex } = located;
+  const quantity = addCountReading(located);
+  const restTokens = tokens.slice(quantity.endIndex);
+  const clauses = classifyClauses(splitClauses(tokens, quantity.endIndex));
+  if (describesEquipment(clauses) || (!isCount(quantity) && hasTrailingFactor(restTokens)))
+    return null;
+
+  const quantities = collectQuantities(quantity, clauses);
+  const modifiers = [
+    ...tokens.slice(0, startIndex).map((token) => token.value),
+    ...quantities.flatMap(listTerms).flatMap((term) => term.unit?.modifiers ?? []),
+  ];
+  const ownWords = listStems(
+    clauses.flatMap((clause) =>
+      clause.role === 'equivalent' ? [...clause.before, ...clause.after] : clause.description,
+    ),
+  );
+  const isSingleItem = quantity.maximum === null && quantity.minimum[0]?.readings.larger === 1;
+  const weightScope = isCount(quantity)
+    ? (inferWeightScope(clauses) ?? (isSingleItem ? 'each' : null))
+    : 'total';
+  const name = formatName(removeQuantities(restTokens, clauses));
+
+  return {
+    firstQuantity: isCount(quantity) ? quantity : (quantities[0] ?? quantity),
+    quantities,
+    weightScope,
+    match: matchIngredient(clauses, modifiers),
+    name,
+    itemName: weightScope === 'total' ? name : formatName(restTokens),
+    isLevel:
+      !modifiers.some((word) => UNIT_SIZE_WORDS.has(word)) &&
+      ![...modifiers, ...ownWords].some(
+        (word) => NOT_LEVEL_WORDS.has(word) || NOT_LEVEL_WORDS.has(`${word}s`),
+      ),
+    hasExtraAmount: clauses.some(
+      ({ role }) => role === 'extra' || (role === 'addend' && quantities.length === 0),
+    ),
+  };
+}

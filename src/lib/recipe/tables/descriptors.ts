@@ -1,0 +1,140 @@
+import { createWordSet } from './createWordSet';
+
+// Every word in this file is in the form that stemWord returns: no final "s".
+
+/** Words that change neither the identity nor the density of any ingredient. */
+export const NEUTRAL_DESCRIPTORS = createWordSet(
+  'a an the of and & x about plain pure organic natural real regular standard ordinary original',
+  'good best high top quality premium favorite favourite other another any your choice more extra',
+  'additional optional divided needed taste very well slightly lightly firmly tightly finely',
+  'coarsely roughly thinly freshly level leveled levelled spooned unsifted weight',
+  'cold cool cooled chilled warm warmed lukewarm tepid hot room temperature temp softened',
+  'small medium large store bought homemade free range style brand',
+  'king arthur gold medal pillsbury domino hershey nestle ghirardelli kerrygold quaker',
+);
+
+interface DescriptorRule {
+  /** Ingredient ids, or prefixes that end in a hyphen, separated by spaces. */
+  ids: string;
+  /** Harmless words, in addition to those of the entry's own name and aliases. */
+  allowed?: string;
+  /** Words that contradict the entry's preparation when they are part of the name. */
+  conflictsInName?: string;
+  /** Words that contradict it in the name or in a later note. */
+  conflicts?: string;
+  /** Words that may contradict it in a note, and make it another ingredient in the name. */
+  conflictsInNote?: string;
+  /** Words in a later note that make it another ingredient: "ginger, grated". */
+  exclusions?: string;
+}
+
+export const DESCRIPTOR_RULES: readonly DescriptorRule[] = [
+  {
+    ids: 'flour- cornflour cornmeal cocoa almonds-ground semolina',
+    allowed: 'sifted sieved fine unbleached bleached enriched stone ground stoneground',
+    conflicts: 'packed scooped',
+  },
+  { ids: 'flour-plain flour-self-raising flour-bread flour-cake', allowed: 'white wheat' },
+  { ids: 'flour-wholemeal', allowed: 'white strong bread' },
+  { ids: 'cornmeal', allowed: 'white coarse grind instant quick cooking' },
+  { ids: 'cocoa', allowed: 'dark processed dutched raw unsweetened' },
+  { ids: 'sugar-granulated sugar-caster', allowed: 'cane white golden fine unrefined granulated' },
+  { ids: 'sugar-icing', allowed: 'white', conflictsInName: 'sifted sieved', conflicts: 'packed' },
+  {
+    ids: 'sugar-brown',
+    allowed: 'golden cane unrefined',
+    conflicts: 'loosely loose lightly unpacked',
+  },
+  { ids: 'sugar-demerara', allowed: 'cane' },
+  { ids: 'honey', allowed: 'raw mild local clover wildflower acacia orange blossom light dark' },
+  { ids: 'treacle-black', allowed: 'unsulphured unsulfured mild' },
+  { ids: 'syrup-maple syrup-corn', allowed: 'dark amber white grade b' },
+  {
+    ids: 'chocolate-chips',
+    allowed: 'semisweet semi sweet bittersweet dark milk white mini miniature unsweetened baking',
+    conflictsInName: 'melted',
+  },
+  {
+    ids: 'milk buttermilk cream-soured yoghurt cheese-cream',
+    allowed: 'fresh whole full low reduced non half fat lowfat nonfat light lite skim dairy cow',
+  },
+  { ids: 'milk', allowed: 'scalded boiling' },
+  { ids: 'buttermilk', allowed: 'shaken' },
+  { ids: 'yoghurt', allowed: 'milk thick unsweetened unflavored live strained' },
+  { ids: 'cream', allowed: 'fresh thick full fat', conflictsInName: 'whipped' },
+  { ids: 'cheese-cream', conflictsInName: 'whipped' },
+  {
+    ids: 'cheese-cheddar',
+    allowed: 'sharp mild mature strong aged white yellow vintage',
+    conflicts: 'cubed diced crumbled packed',
+  },
+  { ids: 'egg-', allowed: 'fresh', conflictsInName: 'whipped stiffly' },
+  { ids: 'egg-white', conflictsInName: 'beaten whisked' },
+  { ids: 'egg-yolk', allowed: 'beaten' },
+  {
+    ids: 'butter',
+    allowed: 'sweet soft firm frozen european',
+    conflictsInName: 'whipped grated cubed diced',
+  },
+  {
+    ids: 'oil-vegetable',
+    allowed: 'vegetable light mild flavorless flavourless flavored flavoured tasting seed frying',
+  },
+  { ids: 'oil-olive', allowed: 'light mild fruity pressed italian spanish greek' },
+  { ids: 'oil-coconut', allowed: 'melted refined unrefined solid' },
+  { ids: 'shortening', allowed: 'solid melted all' },
+  { ids: 'water', allowed: 'boiling boiled ice iced icy filtered fresh spring bottled still hand' },
+  {
+    ids: 'oats- rice- couscous quinoa pasta- semolina cornmeal',
+    allowed: 'uncooked raw dry dried',
+    conflictsInNote: 'cooked steamed boiled leftover',
+  },
+  { ids: 'oats-', allowed: 'whole jumbo cook gluten' },
+  { ids: 'rice- quinoa', allowed: 'rinsed' },
+  {
+    ids: 'breadcrumbs-',
+    allowed: 'fine white unseasoned unflavored',
+    exclusions: 'fresh soft panko',
+  },
+  { ids: 'almonds- walnuts pecans seeds-', allowed: 'toasted roasted raw unsalted' },
+  { ids: 'almonds-', allowed: 'blanched unblanched natural superfine' },
+  { ids: 'walnuts pecans', allowed: 'shelled broken', conflicts: 'halve half halved whole' },
+  { ids: 'coconut-', allowed: 'unsweetened fine' },
+  {
+    ids: 'raisins',
+    allowed: 'dark black seedless zante',
+    conflicts: 'packed',
+    exclusions: 'fresh',
+  },
+  { ids: 'dates', allowed: 'medjool stoned soft diced', conflicts: 'whole packed' },
+  { ids: 'seeds-', allowed: 'hulled unhulled' },
+  { ids: 'peanut-butter', allowed: 'chunky unsweetened salted unsalted' },
+  { ids: 'baking-powder bicarbonate-of-soda', allowed: 'aluminum gluten sifted' },
+  { ids: 'yeast-', allowed: 'dry dried active acting rise rising granulated', exclusions: 'fresh' },
+  { ids: 'salt-table', allowed: 'grain grained ground' },
+  { ids: 'salt-kosher-', allowed: 'coarse' },
+  { ids: 'salt-flaky', conflicts: 'crushed' },
+  { ids: 'salt-coarse', allowed: 'grain grained' },
+  { ids: 'cinnamon-', allowed: 'powdered ceylon', exclusions: 'stick bark' },
+  { ids: 'ginger-', exclusions: 'fresh grated minced chopped peeled sliced julienned crushed' },
+  { ids: 'nutmeg-', allowed: 'grated fresh' },
+  { ids: 'vanilla-', allowed: 'bourbon madagascar imitation', exclusions: 'bean pod powder' },
+];
+
+/** Words of a note that are not part of a name: "I use Morton", "such as canola". */
+export const NOTE_FILLER_WORDS = createWordSet(
+  'such as like preferably preferred ideally eg e g i we use used prefer recommend either',
+);
+
+/** First words of a note that names no ingredient: "see tip", "or less". */
+export const REMARK_START_WORDS = createWordSet(
+  'see note tip less so as to at enough just cut sift spoon scoop beaten frozen depending any',
+  'approx approximately around only cooked do don dont no can but then minu up',
+);
+
+/** Adjectives that a comma can separate from their noun: "chopped, toasted pecans". */
+export const LIST_ADJECTIVES = createWordSet(
+  'chopped toasted roasted shelled pitted sifted melted unsalted salted unsweetened unbleached',
+  'packed loosely fine dry dried fresh raw uncooked cooked whole low full fat nonfat light dark',
+  'smooth creamy unseasoned vegetable shredded grated sliced blanched',
+);

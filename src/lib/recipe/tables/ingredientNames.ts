@@ -1,0 +1,59 @@
+import { createWordSet } from './createWordSet';
+
+/** Names that recipes use in addition to the name and aliases of each entry, by ingredient id. */
+export const EXTRA_NAMES: Record<string, readonly string[]> = {
+  'flour-plain': ['flour', 'allpurpose flour'],
+  'flour-wholemeal': ['whole grain flour'],
+  'sugar-granulated': ['sugar'],
+  'sugar-caster': ['super fine sugar'],
+  'sugar-icing': ['powder sugar'],
+  cream: ['cream'],
+  'cheese-cheddar': ['cheddar'],
+  butter: ['sweet cream butter'],
+  'oil-vegetable': [
+    'oil',
+    'corn oil',
+    'peanut oil',
+    'groundnut oil',
+    'safflower oil',
+    'grapeseed oil',
+    'grape seed oil',
+    'salad oil',
+  ],
+  'oats-rolled': ['oats', 'old-fashioned oatmeal', 'quick oatmeal'],
+  'rice-long-grain': ['rice'],
+  raisins: ['sultana raisins'],
+  'bicarbonate-of-soda': ['bicarbonate soda'],
+  'yeast-active-dry': ['yeast'],
+  'salt-table': ['salt'],
+  'salt-kosher-diamond-crystal': ['Diamond Crystal'],
+  'salt-flaky': ['flaky salt', 'salt flakes'],
+};
+
+export const KOSHER_SALT_IDS = ['salt-kosher-diamond-crystal', 'salt-kosher-morton'];
+
+/** Names that need the user's choice, even with one candidate. They override equal aliases. */
+export const AMBIGUOUS_NAMES: Record<string, readonly string[]> = {
+  'kosher salt': KOSHER_SALT_IDS,
+  'coarse salt': ['salt-coarse', ...KOSHER_SALT_IDS],
+  'coarse kosher salt': KOSHER_SALT_IDS,
+  'sea salt': ['salt-table', 'salt-flaky', 'salt-coarse'],
+  'corn flour': ['cornflour', 'cornmeal'],
+  breadcrumbs: ['breadcrumbs-dried'],
+  'bread crumbs': ['breadcrumbs-dried'],
+  ginger: ['ginger-ground'],
+  oatmeal: ['oats-rolled'],
+};
+
+/** Words that name a class of ingredients, which a note can narrow: "flour (chickpea)". */
+export const GENERIC_NAMES = createWordSet('flour sugar salt milk cream rice butter');
+
+/** Ingredients without an entry that weigh the same as one. They count only as alternatives. */
+export const SUBSTITUTE_IDS: ReadonlyMap<string, string> = new Map([
+  ['margarine', 'butter'],
+  ['lard', 'shortening'],
+  ['half half', 'cream'],
+]);
+
+/** Liquids for which US recipes write "oz" for fluid ounces, and the two differ by over 5%. */
+export const FLUID_INGREDIENT_IDS = createWordSet('milk buttermilk');
