@@ -8,15 +8,21 @@ import {
   XML,
 } from 'expo/config-plugins';
 
-/** react-native-mmkv writes to `filesDir/mmkv`. */
-const MMKV_EXCLUSION = { exclude: [{ $: { domain: 'file', path: 'mmkv' } }] };
+const EXCLUSIONS = {
+  exclude: [
+    // react-native-mmkv writes to filesDir/mmkv.
+    { $: { domain: 'file', path: 'mmkv' } },
+    // Libraries cache values derived from the settings here, such as the background colour.
+    { $: { domain: 'sharedpref', path: '.' } },
+  ],
+};
 
 const RULES_BY_RESOURCE_NAME = {
   // Android 11 and below.
-  backup_rules: { 'full-backup-content': MMKV_EXCLUSION },
+  backup_rules: { 'full-backup-content': EXCLUSIONS },
   // Android 12 and above, where allowBackup="false" does not disable device transfer.
   data_extraction_rules: {
-    'data-extraction-rules': { 'cloud-backup': MMKV_EXCLUSION, 'device-transfer': MMKV_EXCLUSION },
+    'data-extraction-rules': { 'cloud-backup': EXCLUSIONS, 'device-transfer': EXCLUSIONS },
   },
 };
 
@@ -41,7 +47,7 @@ const withRuleReferences: ConfigPlugin = (config) =>
     return modConfig;
   });
 
-/** Excludes the MMKV directory from Android's cloud backup and device transfer. */
+/** Excludes the stored data from Android's cloud backup and device transfer. */
 const withAndroidBackupExclusion: ConfigPlugin = (config) =>
   withRuleReferences(withRuleFiles(config));
 

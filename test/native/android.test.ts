@@ -5,7 +5,9 @@ import { FONT_FILE_NAMES } from './bundledFonts';
 import { findLinkedLibraryFiles } from './linkedLibraries';
 import { generateNativeProject, readPermissions, readXml } from './nativeProject';
 
-const MMKV_EXCLUSION = { exclude: [{ $: { domain: 'file', path: 'mmkv' } }] };
+const EXPECTED_EXCLUSIONS = {
+  exclude: [{ $: { domain: 'file', path: 'mmkv' } }, { $: { domain: 'sharedpref', path: '.' } }],
+};
 
 let projectDirectory;
 let application;
@@ -72,18 +74,18 @@ describe('backup', () => {
     expect(application['android:allowBackup']).toBe('false');
   });
 
-  test('excludes the MMKV directory on Android 11 and below', async () => {
+  test('excludes the stored data on Android 11 and below', async () => {
     const rules = await readXmlResource(application['android:fullBackupContent']);
 
-    expect(rules).toEqual({ 'full-backup-content': MMKV_EXCLUSION });
+    expect(rules).toEqual({ 'full-backup-content': EXPECTED_EXCLUSIONS });
   });
 
   test.each(['cloud-backup', 'device-transfer'])(
-    'excludes the MMKV directory from %s on Android 12 and above',
+    'excludes the stored data from %s on Android 12 and above',
     async (section) => {
       const rules = await readXmlResource(application['android:dataExtractionRules']);
 
-      expect(rules['data-extraction-rules'][section]).toEqual([MMKV_EXCLUSION]);
+      expect(rules['data-extraction-rules'][section]).toEqual([EXPECTED_EXCLUSIONS]);
     },
   );
 
