@@ -8,7 +8,6 @@ import {
   ITEM_SIZE_WORDS,
   NOT_LEVEL_WORDS,
   OTHER_INGREDIENT_WORDS,
-  REMARK_WORDS,
   TOTAL_WORDS,
 } from './tables/lineWords';
 import { getValue, stemWord, type Token } from './tokenize';
@@ -23,6 +22,7 @@ export interface ClassifiedClause extends Clause {
   role: 'equivalent' | 'addend' | 'extra' | 'description';
   /** The tokens that describe the ingredient. */
   description: Token[];
+  /** Whether no word of the name precedes the quantity. */
   isBeforeName: boolean;
 }
 
@@ -49,29 +49,40 @@ function hasOtherCount({ before }: Clause): boolean {
   return (firstWord === 'or' || getSign(firstWord) !== null) && before[1]?.type === 'number';
 }
 
+/** Returns the words that the quantity of clause applies to: "butter" in "25g/1oz butter". */
+function findObject(clause: Clause, laterClauses: readonly Clause[]): Token[] {
+  if (!clause.after.every(isFiller)) return clause.after;
+  for (const { before, after, bracketGroup, followsComma } of laterClauses) {
+    if (bracketGroup !== clause.bracketGroup) continue;
+    if (followsComma) break;
+    const words = [...before, ...after];
+    if (!words.every(isFiller)) return words;
+  }
+  return [];
+}
+
 function getRole(
   clause: Clause,
-  nextClause: Clause | undefined,
+  laterClauses: readonly Clause[],
   isBeforeName: boolean,
 ): ClassifiedClause['role'] {
-  const { before, quantity, after, bracketGroup } = clause;
+  const { before, quantity, bracketGroup } = clause;
   if (quantity === null) return hasOtherCount(clause) ? 'extra' : 'description';
 
-  const precedesName = isBeforeName && bracketGroup === 0;
-  const hasNoObject = precedesName || after.every(isFiller);
-  const firstWord = getValue(before, 0);
-  if (getSign(firstWord) !== null) {
-    const hasPurpose = REMARK_WORDS.has(getValue(nextClause?.before ?? [], 0));
-    const isBare = hasNoObject && before.slice(1).every(isFiller);
-    return isBare && bracketGroup === 0 && (precedesName || !hasPurpose) ? 'addend' : 'extra';
+  const isSigned = getSign(getValue(before, 0)) !== null;
+  if (isBeforeName && bracketGroup === 0 && before.slice(isSigned ? 1 : 0).every(isFiller)) {
+    return isSigned ? 'addend' : 'equivalent';
   }
-  const isAlternative =
-    firstWord === 'or' && !isBeforeName && bracketGroup === 0 && after.length > 0;
+  const object = findObject(clause, laterClauses);
+  if (isSigned) {
+    const isBare = object.length === 0 && before.slice(1).every(isFiller);
+    return isBare && bracketGroup === 0 ? 'addend' : 'extra';
+  }
   // In "2 tsp cocoa 10 ml", the name itself precedes the equivalent.
-  const hasNoSubject = precedesName || before.every(isFiller);
-  const followsName = before.some(isNameWord);
-  const isRestated = hasNoSubject && (followsName ? after.every(isFiller) : hasNoObject);
-  return isRestated && !isAlternative ? 'equivalent' : 'extra';
+  const hasNoSubject = (isBeforeName && bracketGroup === 0) || before.every(isFiller);
+  const hasNoObject =
+    object.length === 0 || ['in', 'at', 'if', 'with', 'plus'].includes(getValue(object, 0));
+  return hasNoSubject && hasNoObject ? 'equivalent' : 'extra';
 }
 
 function getDescription(
@@ -83,7 +94,13 @@ function getDescription(
   if (role === 'description') return before;
   if (!isBeforeName || bracketGroup > 0) return [];
   if (role === 'extra') return [...before, ...clause.quantityTokens, ...after];
-  return role === 'equivalent' && before.some(isNameWord) ? before : after;
+  if (role === 'addend' || !before.some(isNameWord)) return after;
+  return before.slice(
+    0,
+    before.findLastIndex(
+      (token) => !isFiller(token) || CONTAINER_WORDS.has(stemWord(token.value)),
+    ) + 1,
+  );
 }
 
 /** Assigns a role to each clause that follows the first amount of a line. */
@@ -99,12 +116,14 @@ export function classifyClauses(clauses: readonly Clause[]): ClassifiedClause[] 
       return { ...clause, role, description: [], isBeforeName };
     }
 
-    const nextClause = clauses
-      .slice(index + 1)
-      .find((other) => !other.quantity || other.before.length > 0);
-    const role = getRole(clause, nextClause, isBeforeName);
+    const role = getRole(clause, clauses.slice(index + 1), isBeforeName);
     const description = getDescription(clause, role, isBeforeName);
-    const classifiedClause = { ...clause, role, description, isBeforeName };
+    const classifiedClause = {
+      ...clause,
+      role,
+      description,
+      isBeforeName: isBeforeName && !before.some(isNameWord),
+    };
 
     const introducesOther =
       OTHER_INGREDIENT_WORDS.has(getValue(before, 0)) && !before.slice(1).every(isFiller);
@@ -113,4 +132,14 @@ export function classifyClauses(clauses: readonly Clause[]): ClassifiedClause[] 
     if (bracketGroup === 0 && description.some(isNameWord)) isBeforeName = false;
     return classifiedClause;
   });
+}
+
+/** Whether clause restates the amount with one of words: "(6 oz each)". */
+export function hasQualifier(clause: ClassifiedClause, words: ReadonlySet<string>): boolean {
+  return (
+    clause.role === 'equivalent' &&
+    [...clause.before, ...clause.after].some(
+      (token) => words.has(token.value) && !clause.description.includes(token),
+    )
+  );
 }

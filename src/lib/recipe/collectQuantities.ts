@@ -1,8 +1,8 @@
-import type { ClassifiedClause } from './classifyClauses';
+import { type ClassifiedClause, hasQualifier } from './classifyClauses';
 import { getSign } from './parseQuantity';
-import { CONTAINER_WORDS, EACH_WORDS, PORTION_WORDS, TOTAL_WORDS } from './tables/lineWords';
-import { getValue, listStems } from './tokenize';
-import type { WeightScope } from './types';
+import { EACH_WORDS } from './tables/lineWords';
+import { getValue } from './tokenize';
+
 import {
   addQuantities,
   estimateSize,
@@ -38,13 +38,6 @@ function addEquivalents(
   return isTotal ? [firstSum, rightMass] : [firstSum];
 }
 
-function hasWordOf(clause: ClassifiedClause, words: ReadonlySet<string>): boolean {
-  const tokens = [...clause.before, ...clause.after];
-  // The "all" of "2 cups/250 g all-purpose flour" belongs to the name.
-  const isPartOfName = clause.isBeforeName && clause.bracketGroup === 0;
-  return (isPartOfName ? clause.before : tokens).some((token) => words.has(token.value));
-}
-
 /** Lists the equivalent measures that a line states, in order. A count is not a measure. */
 export function collectQuantities(
   firstQuantity: WrittenQuantity,
@@ -56,7 +49,7 @@ export function collectQuantities(
   // "2 sticks (4 oz each)" states no total.
   const statesItemSize =
     !startsWithCount &&
-    clauses.some((clause) => clause.role === 'equivalent' && hasWordOf(clause, EACH_WORDS));
+    clauses.some((clause) => clause.role === 'equivalent' && hasQualifier(clause, EACH_WORDS));
 
   for (const { role, quantity, before } of clauses) {
     if (quantity === null) continue;
@@ -72,31 +65,4 @@ export function collectQuantities(
     sign: 1,
     equivalents: addEquivalents(total.equivalents, equivalents, sign),
   })).equivalents;
-}
-
-/** Returns whether the measure after a count is that of each item, or null when both are plausible. */
-export function inferWeightScope(clauses: readonly ClassifiedClause[]): WeightScope | null {
-  const equivalents = clauses.filter((clause) => clause.role === 'equivalent');
-  const statesEach = clauses.some(
-    (clause) => clause.role !== 'extra' && hasWordOf(clause, EACH_WORDS),
-  );
-  const statesTotal = equivalents.some((clause) => hasWordOf(clause, TOTAL_WORDS));
-  if (statesEach && statesTotal) return null;
-  if (statesEach || statesTotal) return statesEach ? 'each' : 'total';
-
-  const nameClauses = clauses.filter((clause) => clause.isBeforeName);
-  const words = listStems(nameClauses.flatMap((clause) => [...clause.before, ...clause.after]));
-  const isSoldByItem = words.some((word) => CONTAINER_WORDS.has(word) || PORTION_WORDS.has(word));
-  const [first] = clauses.filter(
-    (clause) =>
-      clause.role === 'equivalent' ||
-      (clause.bracketGroup === 0 &&
-        listStems(clause.before).some((word) => CONTAINER_WORDS.has(word))),
-  );
-  const precedesNoun =
-    first?.role === 'equivalent' && first.isBeforeName && first.description !== first.before;
-
-  if (!precedesNoun) return isSoldByItem ? null : 'total';
-  if (first.bracketGroup === 0 || isSoldByItem) return 'each';
-  return words.includes('egg') ? 'total' : null;
 }

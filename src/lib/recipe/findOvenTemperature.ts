@@ -28,7 +28,7 @@ const FAN_AFTER =
   /^[ (]*(?:(?:for|in|with|if using) )?(?:a )?(?:fan|convection)(?:[ :-]+(?:oven|assisted|forced))*[ :]*(\d{2,3})?/;
 /** Precedes the temperature of food, or a difference of temperatures. */
 const FOOD_TEMPERATURE_BEFORE =
-  /(?:thermometer|internal|regist|\breads?\b|cent(?:er|re)|\bcool|\boil\b|syrup|water|milk|\buntil\b)(?!.*\b(?:oven|bake|roast)\b)|\bby $/;
+  /(?:thermometer|internal|regist|\breads?\b|cent(?:er|re)|\bcool|\boil\b|syrup|water|milk|\buntil\b)(?!.*\b(?:oven|bake|roast|preheat)\b)|\bby $/;
 
 function convertDegrees(
   degrees: number,

@@ -54,6 +54,13 @@ function removeListMarker(tokens: Token[]): Token[] {
   return isNumbered ? content.slice(2) : content;
 }
 
+/** Whether the words from startIndex read like "Cream the butter", unlike "corn on the cob". */
+function hasSentenceStart(tokens: readonly Token[], startIndex: number): boolean {
+  const words = tokens.slice(startIndex, startIndex + 3).map((token) => token.value);
+  const isNounPhrase = [',', '(', 'on', 'in', 'from', 'for'].includes(words[1] ?? '');
+  return !isNounPhrase && words.some((word) => SENTENCE_WORDS.has(word));
+}
+
 /** Whether the number that ends at endIndex counts an ingredient, unlike "12 minutes". */
 function countsIngredient(tokens: readonly Token[], endIndex: number): boolean {
   const nextToken = tokens[endIndex];
@@ -72,15 +79,14 @@ function countsIngredient(tokens: readonly Token[], endIndex: number): boolean {
   );
   const word = getValue(tokens, wordIndex);
   const isSizedItem = hasDimension && Number(getValue(tokens, endIndex - 1)) <= 4;
-  if (NON_COUNT_WORDS.has(stemWord(word))) return isSizedItem;
+  if (NON_COUNT_WORDS.has(word) || NON_COUNT_WORDS.has(stemWord(word))) return isSizedItem;
 
   const isSentence =
-    STEP_START_WORDS.has(word) ||
-    word === 'and' ||
-    tokens
-      .slice(wordIndex, wordIndex + 3)
-      .some((token) => SENTENCE_WORDS.has(token.value) && getValue(tokens, wordIndex + 1) !== ',');
-  return !isSentence && tokens.slice(endIndex).some((token) => token.type === 'word');
+    STEP_START_WORDS.has(word) || word === 'and' || hasSentenceStart(tokens, wordIndex);
+  return (
+    !isSentence &&
+    tokens.slice(endIndex).some((token) => token.type === 'word' && token.value !== 'x')
+  );
 }
 
 /** Finds an amount that only qualifiers such as "about" or "a scant" precede. */
@@ -109,7 +115,7 @@ function isLabel(tokens: readonly Token[]): boolean {
     words.length > 0 &&
     words.length <= MAXIMUM_LABEL_WORD_COUNT &&
     !isNutrient &&
-    !words.some((word) => METADATA_WORDS.has(word))
+    !words.slice(0, 2).some((word) => METADATA_WORDS.has(word))
   );
 }
 
@@ -160,7 +166,7 @@ function locateLabelledAmount(tokens: Token[]): LocatedAmount | null {
 
   const isSentence =
     STEP_START_WORDS.has(getValue(label, 0)) ||
-    label.some((token) => SENTENCE_WORDS.has(token.value)) ||
+    label.some((token) => SENTENCE_WORDS.has(token.value) || token.value === 'with') ||
     gap.some((token) => token.value === 'plus' || token.value === 'to');
   if (isSentence || (isCount(quantity) && !isKnown && !hasSeparator)) return null;
   if (isCount(quantity) && rest.length > 0 && !countsIngredient([...rest, ...label], 0))
@@ -169,6 +175,7 @@ function locateLabelledAmount(tokens: Token[]): LocatedAmount | null {
     ...gap.filter((token) => token.type === 'word' && token.value !== 'x'),
     ...tokens.slice(numberIndex, quantity.endIndex),
     ...prependSpace(label),
+    ...gap.filter((token) => token.value === '(' || token.value === ')'),
     ...(restWord === null ? [] : tokenize(',')),
     ...rest,
   ]);

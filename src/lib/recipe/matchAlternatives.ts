@@ -1,6 +1,11 @@
 import { isNeutralWord, matchName, type NameMatch } from './matchName';
 import { NOTE_FILLER_WORDS, REMARK_START_WORDS } from './tables/descriptors';
-import { GENERIC_NAMES, SUBSTITUTE_IDS } from './tables/ingredientNames';
+import {
+  ATTRIBUTE_NAMES,
+  GENERIC_NAMES,
+  PRODUCT_NOUNS,
+  SUBSTITUTE_IDS,
+} from './tables/ingredientNames';
 
 /** One of the ingredients that a line offers; null when it is unknown. */
 export type Alternative = (NameMatch & { isSubstitute?: boolean }) | null;
@@ -37,8 +42,21 @@ function matchWithSharedEnding(
   return null;
 }
 
-/** Whether words name no ingredient: "more", "less", "see tip", "melted and cooled". */
+/** Whether words qualify the noun that ends fullName, as "rice" does in "rice or cider vinegar". */
+function isAttribute(words: readonly string[], fullName: readonly string[]): boolean {
+  const lastWord = words.at(-1) ?? '';
+  const noun = fullName.at(-1) ?? '';
+  return (
+    fullName.length > 1 &&
+    lastWord !== noun &&
+    ATTRIBUTE_NAMES.has(lastWord) &&
+    PRODUCT_NOUNS.has(noun)
+  );
+}
+
+/** Whether words name no particular ingredient: "less", "other nuts", "see tip", "melted and cooled". */
 function isRemark(words: readonly string[]): boolean {
+  if (['other', 'another', 'any', 'similar', 'your'].includes(words[0] ?? '')) return true;
   const word = words.find((candidate) => !isNeutralWord(candidate));
   return word === undefined || REMARK_START_WORDS.has(word) || /^\d|ed$/.test(word);
 }
@@ -52,14 +70,18 @@ export function matchAlternatives(nameWords: readonly string[]): Alternative[] {
   const lastPart = parts.at(-1) ?? [];
   return parts.flatMap((part) => {
     if (part !== lastPart) {
-      const ownMatch = matchName(part);
+      const ownMatch = isAttribute(part, lastPart) ? null : matchName(part);
       const sharedMatch = matchWithSharedEnding(part, lastPart);
       // "milk or dark chocolate chips" shares its ending; "white sugar or brown sugar" does not.
       const sharesEnding = ownMatch === null || part.at(-1) !== lastPart.at(-1);
       return [(sharesEnding ? sharedMatch : null) ?? ownMatch ?? matchSubstitute(part)];
     }
-    // In "walnut halves or pieces", the last part completes the first.
-    const match = matchName(part) ?? matchSubstitute(part) ?? matchName([...firstPart, ...part]);
+    // In "walnut halves or pieces" and "coconut butter or oil", one word replaces the last.
+    const sharedMatch =
+      part.length === 1 && firstPart.length > 1
+        ? matchName([...firstPart.slice(0, -1), ...part])
+        : null;
+    const match = sharedMatch ?? matchName(part) ?? matchSubstitute(part);
     return match === null && isRemark(part) ? [] : [match];
   });
 }
@@ -85,6 +107,11 @@ export function applyNote(
     const variety = matchName([...nameWords, ...part]);
     if (variety) return [variety];
 
+    // In "milk (rice or oat)", the words name kinds of milk.
+    if (!addsAlternatives && isAttribute(part, ['', ...nameWords])) {
+      isNarrowing = false;
+      return [null];
+    }
     const match =
       matchName(part) ?? matchWithSharedEnding(part, ['', ...nameWords]) ?? matchSubstitute(part);
     if (match === null || !match.ingredientIds.every((id) => currentIds.includes(id)))

@@ -89,9 +89,7 @@ export function matchIngredient(
   if (nameAlternatives.every((alternative) => !alternative || alternative.isSubstitute))
     return UNKNOWN;
 
-  const ownNotes = notes.filter(
-    ([firstWord = '']) => !REMARK_WORDS.has(firstWord) && firstWord !== 'plu',
-  );
+  const ownNotes = notes.filter(([firstWord = '']) => !REMARK_WORDS.has(firstWord));
   const alternatives = ownNotes.reduce(
     (current, note) => applyNote(current, nameWords, note),
     nameAlternatives,
@@ -118,13 +116,17 @@ export function matchIngredient(
       ingredientIds,
     };
   }
+  // "not packed" reads as "unpacked".
+  const negatedNotes = notes
+    .filter((note) => note[0] === 'not')
+    .map((note) => [`un${note.at(-1)}`]);
   return {
     type: 'known',
     ingredientId,
     hasPreparationConflict: hasPreparationConflict(
       ingredientId,
       [...unitModifiers, ...nameWords],
-      ownNotes,
+      [...ownNotes, ...negatedNotes],
     ),
   };
 }

@@ -1,6 +1,7 @@
 import { addCountReading } from './addCountReading';
 import { type ClassifiedClause, classifyClauses } from './classifyClauses';
-import { collectQuantities, inferWeightScope } from './collectQuantities';
+import { collectQuantities } from './collectQuantities';
+import { inferWeightScope, removeLaterSizes } from './inferWeightScope';
 import { locateAmount } from './locateAmount';
 import { type IngredientMatch, matchIngredient } from './matchIngredient';
 import { splitClauses } from './splitClauses';
@@ -28,10 +29,14 @@ export interface IngredientLine {
 /** A longer line is prose. The limit also bounds the time that one line takes. */
 const MAXIMUM_LINE_LENGTH = 400;
 const EMPTY_BRACKETS = / ?[([][ ,;/]*[)\]]/g;
+const PUNCTUATION_AFTER_BRACKET = /\([ ,;/]+/g;
 const DANGLING_PUNCTUATION = /^(?:[ ,;:/)\]|=-]|of )+|[ ,;:/|=-]+$|[,;] ?(?=[,;)])/gi;
 
 function formatName(tokens: readonly Token[]): string {
-  return joinTokens(tokens).replace(EMPTY_BRACKETS, '').replace(DANGLING_PUNCTUATION, '');
+  return joinTokens(tokens)
+    .replace(EMPTY_BRACKETS, '')
+    .replace(PUNCTUATION_AFTER_BRACKET, '(')
+    .replace(DANGLING_PUNCTUATION, '');
 }
 
 /** Removes the restated amounts, which a multiplier would falsify. */
@@ -78,7 +83,8 @@ export function parseIngredientLine(text: string): IngredientLine | null {
   if (describesEquipment(clauses) || (!isCount(quantity) && hasTrailingFactor(restTokens)))
     return null;
 
-  const quantities = collectQuantities(quantity, clauses);
+  const amountClauses = isCount(quantity) ? removeLaterSizes(clauses) : clauses;
+  const quantities = collectQuantities(quantity, amountClauses);
   const modifiers = [
     ...tokens.slice(0, startIndex).map((token) => token.value),
     ...quantities.flatMap(listTerms).flatMap((term) => term.unit?.modifiers ?? []),
@@ -90,7 +96,7 @@ export function parseIngredientLine(text: string): IngredientLine | null {
   );
   const isSingleItem = quantity.maximum === null && quantity.minimum[0]?.readings.larger === 1;
   const weightScope = isCount(quantity)
-    ? (inferWeightScope(clauses) ?? (isSingleItem ? 'each' : null))
+    ? (inferWeightScope(amountClauses) ?? (isSingleItem ? 'each' : null))
     : 'total';
   const name = formatName(removeQuantities(restTokens, clauses));
 
@@ -103,9 +109,7 @@ export function parseIngredientLine(text: string): IngredientLine | null {
     itemName: weightScope === 'total' ? name : formatName(restTokens),
     isLevel:
       !modifiers.some((word) => UNIT_SIZE_WORDS.has(word)) &&
-      ![...modifiers, ...ownWords].some(
-        (word) => NOT_LEVEL_WORDS.has(word) || NOT_LEVEL_WORDS.has(`${word}s`),
-      ),
+      ![...modifiers, ...ownWords].some((word) => NOT_LEVEL_WORDS.has(word)),
     hasExtraAmount: clauses.some(
       ({ role }) => role === 'extra' || (role === 'addend' && quantities.length === 0),
     ),

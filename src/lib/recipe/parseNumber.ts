@@ -40,7 +40,7 @@ function parseNumeral(text: string, dotMayGroupThousands: boolean): NumberReadin
     const isMistyped = result.value > 1 && LARGE_IMPROPER_FRACTION.test(text);
     return isMistyped ? null : { smaller: result.value, larger: result.value };
   }
-  if (result.error !== 'ambiguous') return null;
+  if (result.error !== 'ambiguous' || /^\d{3} ?\//.test(text)) return null;
   return { smaller: result.readings[0], larger: result.readings[1] };
 }
 

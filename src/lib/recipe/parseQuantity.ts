@@ -11,6 +11,7 @@ import { getValue, skipTokens, stemWord, type Token } from './tokenize';
 import {
   addQuantities,
   estimateSize,
+  hasOnlyUnits,
   isCount,
   isMass,
   type Term,
@@ -25,6 +26,9 @@ export interface ParsedQuantity extends WrittenQuantity {
 const MAXIMUM_ABBREVIATED_CUPS = 30;
 /** Quantities in different units that differ by less than this ratio restate each other. */
 const EQUIVALENCE_RATIO = 1.25;
+
+/** A smaller unit must fall short by this ratio, so that "½ cup 8 tbsp" is not a sum. */
+const EQUIVALENCE_MARGIN = 1.05;
 
 function parseTerm(tokens: readonly Token[], startIndex: number): ParsedQuantity | null {
   const number = parseNumber(tokens, startIndex);
@@ -55,24 +59,30 @@ function parseCompound(tokens: readonly Token[], startIndex: number): ParsedQuan
   const subunits = first?.minimum[0]?.unit?.definition.subunits;
   if (!first || !subunits) return first;
 
+  const joiners = isMass(first) ? [',', '-'] : [','];
   const second = parseTerm(
     tokens,
-    skipTokens(tokens, first.endIndex, (value) => value === ','),
+    skipTokens(tokens, first.endIndex, (value) => joiners.includes(value)),
   );
   const secondUnit = second?.minimum[0]?.unit?.definition.size.unit;
   const isRemainder =
     second &&
     secondUnit &&
     subunits.includes(secondUnit) &&
-    estimateSize(second.minimum) * 1.05 < estimateSize(first.minimum);
+    estimateSize(second.minimum) * EQUIVALENCE_MARGIN < estimateSize(first.minimum);
   return isRemainder ? { ...second, minimum: [...first.minimum, ...second.minimum] } : first;
+}
+
+/** Whether two numbers ratio apart are a count and a size: "2-14 oz cans", "1-8 oz cream cheese". */
+function isCountAndSize(size: WrittenQuantity, ratio: number, nextWord: string): boolean {
+  if (CONTAINER_WORDS.has(stemWord(nextWord))) return ratio > 2;
+  return ratio >= 4 && hasOnlyUnits(size, (unit) => unit === 'oz' || unit === 'lb');
 }
 
 function isRange(lower: ParsedQuantity, upper: ParsedQuantity, nextWord: string): boolean {
   if (!isCount(lower) && (isCount(upper) || isMass(lower) !== isMass(upper))) return false;
   const ratio = estimateSize(upper.minimum) / estimateSize(inheritUnit(lower.minimum, upper));
-  // "2-14 oz cans" is a count and a size.
-  if (isCount(lower)) return ratio > 1 && !(ratio > 2 && CONTAINER_WORDS.has(stemWord(nextWord)));
+  if (isCount(lower)) return ratio > 1 && !isCountAndSize(upper, ratio, nextWord);
   const hasOneUnit = lower.minimum[0]?.unit?.definition === upper.minimum[0]?.unit?.definition;
   return ratio > (hasOneUnit ? 1 : EQUIVALENCE_RATIO);
 }
@@ -101,7 +111,9 @@ export function getSign(word: string): 1 | -1 | null {
 export function parseQuantity(tokens: readonly Token[], startIndex: number): ParsedQuantity | null {
   let quantity = parseRange(tokens, startIndex);
   while (quantity !== null) {
-    const sign = getSign(getValue(tokens, quantity.endIndex));
+    const operator = getValue(tokens, quantity.endIndex);
+    // A dash that makes no range is a minus sign: "1 cup - 2 tbsp".
+    const sign = operator === '-' && !isCount(quantity) ? -1 : getSign(operator);
     const addend = sign && parseRange(tokens, quantity.endIndex + 1);
     if (!addend || isCount(addend)) break;
 

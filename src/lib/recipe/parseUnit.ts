@@ -8,6 +8,9 @@ export interface WrittenUnit {
   text: string;
   /** The words between the number and the unit. */
   modifiers: string[];
+}
+
+interface ParsedUnit extends WrittenUnit {
   endIndex: number;
 }
 
@@ -46,7 +49,7 @@ function resolveCapitalSpoon(tokens: readonly Token[]): UnitDefinition {
 }
 
 /** Parses the unit that follows a number: "-ounce", "heaped tbsp.", "of a cup", "fl oz". */
-export function parseUnit(tokens: readonly Token[], startIndex: number): WrittenUnit | null {
+export function parseUnit(tokens: readonly Token[], startIndex: number): ParsedUnit | null {
   const firstIndex = skipTokens(tokens, startIndex, (value) =>
     ['-', 'of', 'a', 'an', 'rd', 'th'].includes(value),
   );

@@ -1,14 +1,19 @@
 import { type Unit } from '../units';
 import type { IngredientLine } from './parseIngredientLine';
-import { FLUID_INGREDIENT_IDS } from './tables/ingredientNames';
+import { DENSE_LIQUID_IDS, LIQUID_IDS } from './tables/ingredientNames';
+import { GRAM } from './tables/units';
 import type { UnitReading } from './types';
 import {
+  estimateSize,
   hasAmbiguousNumber,
   hasOnlyUnits,
   isMass,
   listTerms,
   type WrittenQuantity,
 } from './writtenQuantity';
+
+/** Publishers round small equivalents widely: 10 g for ½ oz is within this ratio. */
+const MAXIMUM_EQUIVALENT_RATIO = 1.5;
 
 function isInUnits(quantity: WrittenQuantity, ...units: Unit[]): boolean {
   return hasOnlyUnits(quantity, (unit) => units.includes(unit));
@@ -33,18 +38,38 @@ function rankQuantity(quantity: WrittenQuantity): number {
   return (isInUnits(quantity, 'stick') ? 2 : 1) + ambiguityPenalty;
 }
 
+/** Returns one ambiguous weight for two that disagree, as in the misprint "25 g/10 oz", or null. */
+function combineContradictoryWeights(
+  left: WrittenQuantity,
+  right: WrittenQuantity,
+): WrittenQuantity | null {
+  const quantities = [left, right];
+  if (
+    !quantities.every(
+      (quantity) => isMass(quantity) && !quantity.maximum && !hasAmbiguousNumber(quantity),
+    )
+  )
+    return null;
+
+  const sizes = quantities.map((quantity) => estimateSize(quantity.minimum));
+  const readings = { smaller: Math.min(...sizes), larger: Math.max(...sizes) };
+  if (readings.larger <= readings.smaller * MAXIMUM_EQUIVALENT_RATIO) return null;
+  const unit = { definition: GRAM, text: 'g', modifiers: [] };
+  return { minimum: [{ readings, unit, sign: 1 }], maximum: null };
+}
+
 /** Selects the measure from which the weight is calculated, or undefined for a plain count. */
 export function selectQuantity(line: IngredientLine): WrittenQuantity | undefined {
   const matchedId = getMatchedId(line);
   // In "240 ml/8 oz milk", the ounces are fluid.
   const hasFluidOunces =
-    FLUID_INGREDIENT_IDS.has(matchedId) &&
-    line.quantities.some((quantity) => isInUnits(quantity, 'ml'));
+    LIQUID_IDS.has(matchedId) && line.quantities.some((quantity) => isInUnits(quantity, 'ml'));
   const isUsable = (unit: Unit): boolean =>
     (unit !== 'stick' || matchedId === 'butter') && (unit !== 'oz' || !hasFluidOunces);
-  return line.quantities
+  const [best, second] = line.quantities
     .filter((quantity) => hasOnlyUnits(quantity, isUsable))
-    .sort((left, right) => rankQuantity(left) - rankQuantity(right))[0];
+    .sort((left, right) => rankQuantity(left) - rankQuantity(right));
+  return best && second ? (combineContradictoryWeights(best, second) ?? best) : best;
 }
 
 /** Finds the measure that the line states in cups or spoons. */
@@ -58,7 +83,7 @@ export function listUnitReadings(
   quantity: WrittenQuantity,
 ): readonly UnitReading[] {
   const mayBeFluid =
-    FLUID_INGREDIENT_IDS.has(getMatchedId(line)) &&
+    DENSE_LIQUID_IDS.has(getMatchedId(line)) &&
     line.quantities.length === 1 &&
     isInUnits(quantity, 'oz');
   return mayBeFluid ? ['oz', 'floz'] : (findUnitReadings(quantity) ?? []);

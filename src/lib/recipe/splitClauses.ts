@@ -12,11 +12,15 @@ export interface Clause {
   after: Token[];
   /** 0 outside brackets. The clauses of one pair of brackets share a positive number. */
   bracketGroup: number;
+  /** Whether a comma or semicolon precedes the clause. */
+  followsComma: boolean;
 }
 
 const OPENING_BRACKETS = ['(', '[', '{'];
 const CLOSING_BRACKETS = [')', ']', '}'];
 const PUNCTUATION = [',', ';', ':', '|', '=', ...OPENING_BRACKETS, ...CLOSING_BRACKETS];
+
+const DEGREE_WORDS = ['°', 'degrees', 'c', 'f'];
 
 function isSeparator(tokens: readonly Token[], index: number): boolean {
   const value = getValue(tokens, index);
@@ -26,30 +30,35 @@ function isSeparator(tokens: readonly Token[], index: number): boolean {
   return PUNCTUATION.includes(value);
 }
 
-/** Whether the word at index is the first of a clause: "for dusting", "or 2 small". */
+/** Whether the word at index is the first of a clause: "for dusting", "or 2 small", "110 °F". */
 function startsClause(tokens: readonly Token[], index: number): boolean {
   const value = getValue(tokens, index);
   const previousValue = getValue(tokens, index - 1);
   const nextValue = getValue(tokens, index + 1);
   if (previousValue === '-' || previousValue === 'such') return false;
+  if (tokens[index]?.type === 'number') return DEGREE_WORDS.includes(nextValue);
   if (value === 'or' || value === 'and') {
     return tokens[index + 1]?.type === 'number' && !nextValue.startsWith('00');
   }
   return REMARK_WORDS.has(value) || EXAMPLE_WORDS.has(value);
 }
 
-function createClause(bracketGroup: number): Clause {
-  return { before: [], quantity: null, quantityTokens: [], after: [], bracketGroup };
+function createClause(bracketGroup: number, followsComma: boolean): Clause {
+  return { before: [], quantity: null, quantityTokens: [], after: [], bracketGroup, followsComma };
+}
+
+function isEmpty({ before, quantity }: Clause): boolean {
+  return quantity === null && before.length === 0;
 }
 
 /** Splits the tokens from startIndex at punctuation, remarks and quantities. */
 export function splitClauses(tokens: readonly Token[], startIndex: number): Clause[] {
-  let clause = createClause(0);
+  let clause = createClause(0, false);
   const clauses = [clause];
   let bracketDepth = 0;
   let bracketGroupCount = 0;
-  const appendClause = (): void => {
-    clause = createClause(bracketDepth > 0 ? bracketGroupCount : 0);
+  const appendClause = (followsComma: boolean = false): void => {
+    clause = createClause(bracketDepth > 0 ? bracketGroupCount : 0, followsComma);
     clauses.push(clause);
   };
 
@@ -63,7 +72,7 @@ export function splitClauses(tokens: readonly Token[], startIndex: number): Clau
       bracketDepth = Math.max(0, bracketDepth - 1);
     }
     if (isSeparator(tokens, index)) {
-      appendClause();
+      appendClause(token.value === ',' || token.value === ';');
       continue;
     }
 
@@ -74,9 +83,9 @@ export function splitClauses(tokens: readonly Token[], startIndex: number): Clau
       clause.quantityTokens = tokens.slice(index, quantity.endIndex);
       nextIndex = quantity.endIndex;
     } else {
-      if (startsClause(tokens, index)) appendClause();
+      if (!isEmpty(clause) && startsClause(tokens, index)) appendClause();
       (clause.quantity ? clause.after : clause.before).push(token);
     }
   }
-  return clauses.filter(({ before, quantity }) => quantity !== null || before.length > 0);
+  return clauses.filter((candidate) => !isEmpty(candidate));
 }

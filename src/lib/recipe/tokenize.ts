@@ -65,7 +65,7 @@ export function skipTokens(
 
 /** Removes a final "s", so that singular and plural compare equal. */
 export function stemWord(word: string): string {
-  return word.length > 2 && word.endsWith('s') && !word.endsWith('ss') ? word.slice(0, -1) : word;
+  return word.length > 2 && /[^su]s$/.test(word) ? word.slice(0, -1) : word;
 }
 
 /** Returns the stemmed words and numbers of tokens, without percentages. A slash becomes "or". */

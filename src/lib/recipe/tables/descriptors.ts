@@ -9,8 +9,9 @@ export const NEUTRAL_DESCRIPTORS = createWordSet(
   'additional optional divided needed taste very well slightly lightly firmly tightly finely',
   'coarsely roughly thinly freshly level leveled levelled spooned unsifted weight',
   'cold cool cooled chilled warm warmed lukewarm tepid hot room temperature temp softened',
+  'just excellent highest possible basic pasteurized pasteurised mixed dissolved blended slaked',
   'small medium large store bought homemade free range style brand',
-  'king arthur gold medal pillsbury domino hershey nestle ghirardelli kerrygold quaker',
+  'king arthur gold medal pillsbury domino hershey nestle ghirardelli kerrygold quaker land o lake',
 );
 
 interface DescriptorRule {
@@ -47,7 +48,7 @@ export const DESCRIPTOR_RULES: readonly DescriptorRule[] = [
   },
   { ids: 'sugar-demerara', allowed: 'cane' },
   { ids: 'honey', allowed: 'raw mild local clover wildflower acacia orange blossom light dark' },
-  { ids: 'treacle-black', allowed: 'unsulphured unsulfured mild' },
+  { ids: 'treacle-black', allowed: 'unsulphured unsulfured mild light' },
   { ids: 'syrup-maple syrup-corn', allowed: 'dark amber white grade b' },
   {
     ids: 'chocolate-chips',
@@ -58,10 +59,10 @@ export const DESCRIPTOR_RULES: readonly DescriptorRule[] = [
     ids: 'milk buttermilk cream-soured yoghurt cheese-cream',
     allowed: 'fresh whole full low reduced non half fat lowfat nonfat light lite skim dairy cow',
   },
-  { ids: 'milk', allowed: 'scalded boiling' },
+  { ids: 'milk', allowed: 'scalded boiling ice lactose' },
   { ids: 'buttermilk', allowed: 'shaken' },
   { ids: 'yoghurt', allowed: 'milk thick unsweetened unflavored live strained' },
-  { ids: 'cream', allowed: 'fresh thick full fat', conflictsInName: 'whipped' },
+  { ids: 'cream', allowed: 'fresh sweet thick full fat', conflictsInName: 'whipped' },
   { ids: 'cheese-cream', conflictsInName: 'whipped' },
   {
     ids: 'cheese-cheddar',
@@ -73,15 +74,16 @@ export const DESCRIPTOR_RULES: readonly DescriptorRule[] = [
   { ids: 'egg-yolk', allowed: 'beaten' },
   {
     ids: 'butter',
-    allowed: 'sweet soft firm frozen european',
+    allowed: 'sweet ice soft firm frozen european',
     conflictsInName: 'whipped grated cubed diced',
   },
   {
     ids: 'oil-vegetable',
     allowed: 'vegetable light mild flavorless flavourless flavored flavoured tasting seed frying',
   },
-  { ids: 'oil-olive', allowed: 'light mild fruity pressed italian spanish greek' },
-  { ids: 'oil-coconut', allowed: 'melted refined unrefined solid' },
+  { ids: 'oil-olive', allowed: 'light mild fruity flavored flavoured italian spanish greek' },
+  { ids: 'oil-', allowed: 'pressed expeller refined unrefined' },
+  { ids: 'oil-coconut', allowed: 'melted solid' },
   { ids: 'shortening', allowed: 'solid melted all' },
   { ids: 'water', allowed: 'boiling boiled ice iced icy filtered fresh spring bottled still hand' },
   {
@@ -91,6 +93,7 @@ export const DESCRIPTOR_RULES: readonly DescriptorRule[] = [
   },
   { ids: 'oats-', allowed: 'whole jumbo cook gluten' },
   { ids: 'rice- quinoa', allowed: 'rinsed' },
+  { ids: 'couscous', allowed: 'instant' },
   {
     ids: 'breadcrumbs-',
     allowed: 'fine white unseasoned unflavored',
@@ -98,11 +101,15 @@ export const DESCRIPTOR_RULES: readonly DescriptorRule[] = [
   },
   { ids: 'almonds- walnuts pecans seeds-', allowed: 'toasted roasted raw unsalted' },
   { ids: 'almonds-', allowed: 'blanched unblanched natural superfine' },
-  { ids: 'walnuts pecans', allowed: 'shelled broken', conflicts: 'halve half halved whole' },
+  {
+    ids: 'walnuts pecans',
+    allowed: 'shelled broken minced california',
+    conflicts: 'halve half halved whole',
+  },
   { ids: 'coconut-', allowed: 'unsweetened fine' },
   {
     ids: 'raisins',
-    allowed: 'dark black seedless zante',
+    allowed: 'dark black white yellow seedless seeded chopped zante california',
     conflicts: 'packed',
     exclusions: 'fresh',
   },
@@ -110,15 +117,27 @@ export const DESCRIPTOR_RULES: readonly DescriptorRule[] = [
   { ids: 'seeds-', allowed: 'hulled unhulled' },
   { ids: 'peanut-butter', allowed: 'chunky unsweetened salted unsalted' },
   { ids: 'baking-powder bicarbonate-of-soda', allowed: 'aluminum gluten sifted' },
-  { ids: 'yeast-', allowed: 'dry dried active acting rise rising granulated', exclusions: 'fresh' },
+  {
+    ids: 'yeast-',
+    allowed: 'dry dried active acting rise rising granulated granular',
+    exclusions: 'fresh',
+  },
   { ids: 'salt-table', allowed: 'grain grained ground' },
   { ids: 'salt-kosher-', allowed: 'coarse' },
   { ids: 'salt-flaky', conflicts: 'crushed' },
   { ids: 'salt-coarse', allowed: 'grain grained' },
-  { ids: 'cinnamon-', allowed: 'powdered ceylon', exclusions: 'stick bark' },
+  {
+    ids: 'cinnamon-',
+    allowed: 'powdered ceylon saigon vietnamese mexican',
+    exclusions: 'stick bark',
+  },
   { ids: 'ginger-', exclusions: 'fresh grated minced chopped peeled sliced julienned crushed' },
   { ids: 'nutmeg-', allowed: 'grated fresh' },
-  { ids: 'vanilla-', allowed: 'bourbon madagascar imitation', exclusions: 'bean pod powder' },
+  {
+    ids: 'vanilla-',
+    allowed: 'bourbon madagascar mexican clear imitation',
+    exclusions: 'bean pod powder',
+  },
 ];
 
 /** Words of a note that are not part of a name: "I use Morton", "such as canola". */
@@ -129,7 +148,7 @@ export const NOTE_FILLER_WORDS = createWordSet(
 /** First words of a note that names no ingredient: "see tip", "or less". */
 export const REMARK_START_WORDS = createWordSet(
   'see note tip less so as to at enough just cut sift spoon scoop beaten frozen depending any',
-  'approx approximately around only cooked do don dont no can but then minu up',
+  'approx approximately around only cooked do don dont no can but then up',
 );
 
 /** Adjectives that a comma can separate from their noun: "chopped, toasted pecans". */

@@ -16,7 +16,8 @@ export const EXTRA_NAMES: Record<string, readonly string[]> = {
     'peanut oil',
     'groundnut oil',
     'safflower oil',
-    'grapeseed oil',
+    'grape seed oil',
+    'rape seed oil',
     'grape seed oil',
     'salad oil',
   ],
@@ -48,6 +49,14 @@ export const AMBIGUOUS_NAMES: Record<string, readonly string[]> = {
 /** Words that name a class of ingredients, which a note can narrow: "flour (chickpea)". */
 export const GENERIC_NAMES = createWordSet('flour sugar salt milk cream rice butter');
 
+/** Names that also qualify one of PRODUCT_NOUNS: "walnut or hazelnut oil". */
+export const ATTRIBUTE_NAMES = createWordSet(
+  'walnut pecan oat rice vanilla currant milk cinnamon ginger',
+);
+export const PRODUCT_NOUNS = createWordSet(
+  'oil vinegar wine extract yogurt yoghurt milk jelly flour meal chip chocolate noodle',
+);
+
 /** Ingredients without an entry that weigh the same as one. They count only as alternatives. */
 export const SUBSTITUTE_IDS: ReadonlyMap<string, string> = new Map([
   ['margarine', 'butter'],
@@ -55,5 +64,7 @@ export const SUBSTITUTE_IDS: ReadonlyMap<string, string> = new Map([
   ['half half', 'cream'],
 ]);
 
-/** Liquids for which US recipes write "oz" for fluid ounces, and the two differ by over 5%. */
-export const FLUID_INGREDIENT_IDS = createWordSet('milk buttermilk');
+/** Liquids for which recipes can write "oz" for fluid ounces. */
+export const LIQUID_IDS = createWordSet('milk buttermilk cream water oil-vegetable oil-olive');
+/** Those of LIQUID_IDS for which an ounce and a fluid ounce differ by more than 5%. */
+export const DENSE_LIQUID_IDS = createWordSet('milk buttermilk');

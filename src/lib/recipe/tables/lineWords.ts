@@ -35,12 +35,12 @@ export const APPROXIMATION_WORDS = createWordSet(
   'about approx approximately around roughly ca ~ ≈ just nearly almost',
 );
 /** Further words that can precede the first amount of a line. */
-export const LEADING_WORDS = createWordSet('a an up to optional additional another extra plus');
+export const LEADING_WORDS = createWordSet('a an . : up to optional additional another extra plus');
 export const EACH_WORDS = createWordSet('each apiece ea per');
 export const TOTAL_WORDS = createWordSet('total altogether combined together all');
 /** Further words that can accompany a restated amount: "(weighing 2 lb)", "or 125 g". */
 export const EQUIVALENT_WORDS = createWordSet(
-  'or x × * . - weighing weight wt net size by of a an packed drained',
+  'or x × * . - weighing weight wt net size by of a an packed',
 );
 
 /** Words that start a remark on the ingredient: "for dusting", "at room temperature". */
@@ -70,9 +70,9 @@ export const EXTRACT_WORDS = createWordSet(
 
 /** Words that show that the preceding number does not count an ingredient. */
 export const NON_COUNT_WORDS = createWordSet(
-  'second sec minute min hour hr h day week month year time am pm',
+  'second sec minute min hour hr h week month year time am pm',
   'inch inche in cm mm centimetre centimeter " ″ ° degree deg c f mg percent',
-  'serving people person calorie kcal cal kj star review rating comment vote step st nd rd th',
+  'serving people person calorie kcal cal kj stars review rating comment vote step st nd rd th',
 );
 /** Labels of recipe metadata and nutrition facts: "Yield: 2 cups", "Protein 5 g". */
 export const METADATA_WORDS = createWordSet(
@@ -89,7 +89,7 @@ export const STEP_START_WORDS = createWordSet(
   'add allow arrange bake beat blend boil bring brush chill combine cool cover cut divide drain',
   'dissolve fold grease heat knead leave let line measure melt mix place pour preheat prepare put',
   'reduce remove repeat reserve return rub serve set sieve sift simmer stir take tip transfer',
-  'turn use weigh whisk',
+  'turn use weigh whisk sprinkle drizzle scatter',
   'after before finally for in meanwhile next now once then to using when while',
 );
 /** Words that occur near the start of a sentence but not of an ingredient name. */

@@ -41,6 +41,7 @@ function defineUnit(
   };
 }
 
+export const GRAM = defineUnit(1, 'g', 'gram gramme', 'g gr gm grm');
 export const TABLESPOON = defineUnit(
   1,
   'tbsp',
@@ -66,7 +67,7 @@ export const UNIT_DEFINITIONS: readonly UnitDefinition[] = [
   defineUnit(500, 'ml', 'pint', 'pt', { readings: ['pintUs', 'pintUk'], subunits: ['floz'] }),
   defineUnit(1000, 'ml', 'quart', 'qt', { readings: ['quartUs', 'quartUk'] }),
   defineUnit(4000, 'ml', 'gallon', 'gal', { readings: ['gallonUs', 'gallonUk'] }),
-  defineUnit(1, 'g', 'gram gramme', 'g gr gm grm'),
+  GRAM,
   defineUnit(1, 'kg', 'kilogram kilogramme kilo', 'kg', { subunits: ['g'] }),
   defineUnit(1, 'oz', 'ounce', 'oz'),
   defineUnit(1, 'lb', 'pound', 'lb', { subunits: ['oz'] }),
