@@ -1,0 +1,80 @@
+import type { Ingredient } from '../data/ingredientTypes';
+import { getGramsPerCup } from '../lib/convert';
+import type { FractionGlyph } from '../lib/fractions';
+import type { Measure, MeasureTerm } from '../lib/measure';
+import { formatDecimal } from '../lib/rounding';
+import type { CupStandard } from '../lib/units';
+import { t } from '.';
+
+export interface MeasureSegment {
+  text: string;
+  isNumber: boolean;
+}
+
+/** Splits a measure's text into numbers and the words between them. */
+export function listMeasureSegments({ terms, isUpperBound }: Measure): MeasureSegment[] {
+  // A sum may wrap, but only before a plus sign.
+  const space = terms.length > 1 ? '\u00a0' : ' ';
+  const segments = terms.flatMap(({ value, text, unit }, index) => {
+    const unitName = t(`units.${unit}.${value > 1 ? 'plural' : 'singular'}`);
+    const separator = index < terms.length - 1 ? ` +${space}` : '';
+    return [
+      { text, isNumber: true },
+      { text: `${space}${unitName}${separator}`, isNumber: false },
+    ];
+  });
+  return isUpperBound
+    ? [{ text: `${t('measure.lessThan')} `, isNumber: false }, ...segments]
+    : segments;
+}
+
+/** Returns "¾ cup + 1 tbsp". */
+export function formatMeasure(measure: Measure): string {
+  return listMeasureSegments(measure)
+    .map(({ text }) => text)
+    .join('');
+}
+
+/** Spells out fraction glyphs, which screen readers skip or misread: "1½" is "1 and one half". */
+export function spellFractions(text: string): string {
+  return text.replace(/(\d?)([⅛¼⅓½⅔¾])/g, (_, digit: string, glyph: FractionGlyph) =>
+    digit === ''
+      ? t(`fractions.${glyph}`)
+      : `${digit} ${t('measure.and')} ${t(`fractions.${glyph}`)}`,
+  );
+}
+
+function spellTerm({ value, text, unit }: MeasureTerm): string {
+  const isSingular = value === 1 || (value < 1 && !text.includes('.'));
+  return `${spellFractions(text)} ${t(`units.${unit}.${isSingular ? 'spokenSingular' : 'spokenPlural'}`)}`;
+}
+
+/** Returns "three quarters cup plus 1 tablespoon", for screen readers. */
+export function spellMeasure({ terms, isUpperBound }: Measure): string {
+  const words = terms.map(spellTerm).join(` ${t('measure.plus')} `);
+  return isUpperBound ? `${t('measure.lessThan')} ${words}` : words;
+}
+
+interface DensityTexts {
+  /** "120 g" */
+  cupWeight: string;
+  /** "0.507 g/ml" */
+  density: string;
+  spoken: string;
+}
+
+export function formatDensity(ingredient: Ingredient, cupStandard: CupStandard): DensityTexts {
+  const grams = formatDecimal(getGramsPerCup(ingredient, cupStandard), 0);
+  const density = ingredient.densityGPerMl.toFixed(3);
+  return {
+    cupWeight: `${grams} ${t('units.g.plural')}`,
+    density: t('measure.density', { density }),
+    spoken: t('measure.spokenDensity', { grams, density }),
+  };
+}
+
+/** Returns "120 g per cup · 0.507 g/ml". */
+export function formatDensityLine(ingredient: Ingredient, cupStandard: CupStandard): string {
+  const { cupWeight, density } = formatDensity(ingredient, cupStandard);
+  return `${t('measure.perCup', { weight: cupWeight })} · ${density}`;
+}

@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { RADII, SPACING } from '../theme';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { SurfacePressable } from './SurfacePressable';
+
+interface OptionTileProps {
+  title: string;
+  detail: string;
+  /** The title and detail in words, for screen readers. */
+  label: string;
+  isSelected: boolean;
+  onPress: () => void;
+  showsCheck?: boolean;
+  testID?: string;
+}
+
+export function OptionTile({
+  title,
+  detail,
+  label,
+  isSelected,
+  showsCheck = false,
+  ...pressableProps
+}: OptionTileProps): ReactElement {
+  return (
+    <SurfacePressable
+      role="radio"
+      aria-label={label}
+      aria-checked={isSelected}
+      elevation={isSelected ? 'raised' : 'soft'}
+      fill={isSelected ? 'accent' : 'surface'}
+      borderRadius={RADII.button}
+      style={styles.tile}
+      contentStyle={styles.content}
+      {...pressableProps}
+    >
+      <View style={styles.titleRow}>
+        <AppText variant="heading" color={isSelected ? 'onAccent' : 'text'}>
+          {title}
+        </AppText>
+        {showsCheck && isSelected && (
+          <View style={styles.check}>
+            <Icon name="check" color="onAccent" size={20} />
+          </View>
+        )}
+      </View>
+      <AppText variant="caption" color={isSelected ? 'onAccent' : 'textMuted'}>
+        {detail}
+      </AppText>
+    </SurfacePressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { flexGrow: 1 },
+  check: { marginRight: SPACING.xs },
+  content: {
+    alignItems: 'stretch',
+    paddingLeft: SPACING.md,
+    paddingRight: SPACING.xs,
+    paddingVertical: SPACING.sm,
+  },
+  titleRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+});
