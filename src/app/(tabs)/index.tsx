@@ -1,0 +1,1 @@
+export { IngredientListScreen as default } from '../../screens/ingredientList/IngredientListScreen';

@@ -1,0 +1,1 @@
+export { OvenScreen as default } from '../../screens/oven/OvenScreen';

@@ -1,0 +1,1 @@
+export { TinsScreen as default } from '../../screens/tins/TinsScreen';

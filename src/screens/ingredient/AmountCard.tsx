@@ -1,0 +1,86 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { t } from '../../i18n';
+import { formatAmountHint } from '../../i18n/formatAmountHint';
+import { spellFractions } from '../../i18n/formatMeasure';
+import { FRACTION_GLYPHS } from '../../lib/fractions';
+import { useCupStandard, useHaptics } from '../../state/appContext';
+import {
+  type ConverterState,
+  type ConverterStore,
+  parseConverterAmount,
+} from '../../state/converterStore';
+import { FieldHint } from '../../ui/FieldHint';
+import { IconButton } from '../../ui/IconButton';
+import { InputCard } from '../../ui/InputCard';
+import { KeyRow } from '../../ui/KeyRow';
+import { NumberField } from '../../ui/NumberField';
+import { UnitButton } from './UnitButton';
+
+/** The field's narrowest width at the default text size. Below it, the unit buttons wrap. */
+const FIELD_WIDTH = 72;
+
+function selectHint({ amountText, fromUnit }: ConverterState): string | null {
+  const amount = parseConverterAmount(amountText, fromUnit);
+  return amount.ok ? null : formatAmountHint(amount, t('converter.hints', { returnObjects: true }));
+}
+
+function AmountField({
+  store,
+  isInvalid,
+}: {
+  store: ConverterStore;
+  isInvalid: boolean;
+}): ReactElement {
+  const amountText = useStore(store, (state) => state.amountText);
+  const flexBasis = FIELD_WIDTH * useWindowDimensions().fontScale;
+  return (
+    <NumberField
+      label={t('converter.amount')}
+      value={amountText}
+      onChangeText={store.getState().setAmountText}
+      isInvalid={isInvalid}
+      testID="amount-input"
+      style={[styles.field, { flexBasis }]}
+    />
+  );
+}
+
+export function AmountCard({ store }: { store: ConverterStore }): ReactElement {
+  const haptics = useHaptics();
+  const cupStandard = useCupStandard();
+  const hint = useStore(store, selectHint);
+  const { swapUnits, pressFractionKey } = store.getState();
+
+  return (
+    <InputCard>
+      <View style={styles.row}>
+        <AmountField store={store} isInvalid={hint !== null} />
+        <View style={styles.units}>
+          <UnitButton store={store} side="fromUnit" />
+          <IconButton
+            icon="swap-horizontal"
+            label={t('converter.swap')}
+            isRound
+            testID="swap-button"
+            onPress={() => {
+              haptics.playTap();
+              swapUnits(cupStandard);
+            }}
+          />
+          <UnitButton store={store} side="toUnit" />
+        </View>
+      </View>
+      {hint !== null && <FieldHint text={hint} testID="amount-hint" />}
+      <KeyRow keys={FRACTION_GLYPHS} getLabel={spellFractions} onPress={pressFractionKey} />
+    </InputCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  field: { flexGrow: 1 },
+  units: { flexDirection: 'row', flexGrow: 1, flexShrink: 1, alignItems: 'center', gap: 6 },
+});

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { t } from '../../i18n';
+import { spellFractions } from '../../i18n/formatMeasure';
+import { formatGasMark } from '../../i18n/formatOven';
+import { OVEN_UNITS, type OvenTemperature, type OvenUnit } from '../../lib/oven';
+import { SPACING } from '../../theme';
+import { AppText } from '../../ui/AppText';
+import { useTheme } from '../../ui/themeContext';
+
+export function OvenEquivalents({ temperature }: { temperature: OvenTemperature }): ReactElement {
+  const { isCompact } = useTheme();
+  const values: Record<OvenUnit, string> = {
+    celsius: String(temperature.celsius),
+    fahrenheit: String(temperature.fahrenheit),
+    gas: formatGasMark(temperature.gas),
+    fan: String(temperature.fanCelsius),
+  };
+  return (
+    <View style={styles.row} testID="oven-equivalents">
+      {OVEN_UNITS.map((unit) => (
+        <View
+          key={unit}
+          accessible
+          role="group"
+          aria-label={`${t(`oven.spokenUnits.${unit}`)}: ${spellFractions(values[unit])}`}
+        >
+          <AppText variant={isCompact ? 'quantity' : 'quantityLarge'}>{values[unit]}</AppText>
+          <AppText variant="caption" color="textMuted">
+            {t(unit === 'gas' ? 'oven.gasMark' : `oven.units.${unit}`)}
+          </AppText>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.sm,
+  },
+});

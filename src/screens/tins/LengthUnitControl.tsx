@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { LENGTH_UNITS, type LengthUnit } from '../../data/tinSizes';
+import { t } from '../../i18n';
+import { SegmentedControl } from '../../ui/SegmentedControl';
+
+interface LengthUnitControlProps {
+  label: string;
+  selectedUnit: LengthUnit;
+  onSelect: (unit: LengthUnit) => void;
+  testIdPrefix: string;
+}
+
+export function LengthUnitControl({
+  selectedUnit,
+  ...controlProps
+}: LengthUnitControlProps): ReactElement {
+  return (
+    <SegmentedControl
+      values={LENGTH_UNITS}
+      selectedValue={selectedUnit}
+      getText={(unit) => t(`tins.units.${unit}`)}
+      getLabel={(unit) => t(`tins.spokenUnits.${unit}`)}
+      style={styles.control}
+      {...controlProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  control: { flexGrow: 1, minHeight: 50, alignContent: 'stretch' },
+});
