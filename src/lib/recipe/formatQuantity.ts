@@ -6,15 +6,13 @@ import type { WrittenUnit } from './parseUnit';
 import type { Term, WrittenQuantity } from './writtenQuantity';
 
 const SMALLEST_FRACTION = 1 / 8;
-/** Metric amounts are written as decimals, with at most this many places. */
-const METRIC_DECIMALS: Partial<Record<Unit, number>> = { g: 0, ml: 0, kg: 2 };
-const LARGE_METRIC_UNIT_DECIMALS = 2;
+const METRIC_UNITS: readonly Unit[] = ['g', 'kg', 'ml'];
 
 function formatAmount(amount: number, unit: WrittenUnit | null): string {
   const { size, readings } = unit?.definition ?? {};
-  const decimalCount = size && !readings ? METRIC_DECIMALS[size.unit] : undefined;
-  if (decimalCount !== undefined) {
-    return formatDecimal(amount, size?.amount === 1 ? decimalCount : LARGE_METRIC_UNIT_DECIMALS);
+  // Metric amounts are decimals with about three significant digits: 1.25, 12.5, 125.
+  if (size && !readings && METRIC_UNITS.includes(size.unit)) {
+    return formatDecimal(amount, Math.max(0, 3 - String(Math.floor(amount)).length));
   }
   // Below ⅛, the nearest fraction would be 0 or up to twice the amount.
   return amount < SMALLEST_FRACTION ? formatDecimal(amount, 2) : roundToFraction(amount).text;

@@ -6,6 +6,7 @@ import {
   PRODUCT_NOUNS,
   SUBSTITUTE_IDS,
 } from './tables/ingredientNames';
+import { CONTAINER_WORDS } from './tables/lineWords';
 
 /** One of the ingredients that a line offers; null when it is unknown. */
 export type Alternative = (NameMatch & { isSubstitute?: boolean }) | null;
@@ -17,9 +18,9 @@ function splitAtOr(words: readonly string[]): string[][] {
   const parts: string[][] = [[]];
   for (const word of words) {
     if (word === 'or') parts.push([]);
-    else parts.at(-1)?.push(word);
+    else if (!CONTAINER_WORDS.has(word)) parts.at(-1)?.push(word);
   }
-  return parts;
+  return parts.filter((part) => part.length > 0);
 }
 
 function matchSubstitute(words: readonly string[]): Alternative {
@@ -57,31 +58,59 @@ function isAttribute(words: readonly string[], fullName: readonly string[]): boo
 /** Whether words name no particular ingredient: "less", "other nuts", "see tip", "melted and cooled". */
 function isRemark(words: readonly string[]): boolean {
   if (['other', 'another', 'any', 'similar', 'your'].includes(words[0] ?? '')) return true;
-  const word = words.find((candidate) => !isNeutralWord(candidate));
-  return word === undefined || REMARK_START_WORDS.has(word) || /^\d|ed$/.test(word);
+  const ownWords = words.filter((word) => !isNeutralWord(word));
+  const [firstWord] = ownWords;
+  if (firstWord === undefined || REMARK_START_WORDS.has(firstWord) || /^\d/.test(firstWord))
+    return true;
+  // A participle is a remark in "heated until warm" but not in "dried cherries".
+  return (
+    firstWord.endsWith('ed') &&
+    ownWords.slice(1, 2).every((word) => /ed$|ly$/.test(word) || REMARK_START_WORDS.has(word))
+  );
+}
+
+/** Matches an alternative that can borrow the ending of a later one, fullName. */
+function matchEarlierAlternative(
+  words: readonly string[],
+  fullName: readonly string[],
+): Alternative {
+  const ownMatch = isAttribute(words, fullName) ? null : matchName(words);
+  // "white sugar or brown sugar" repeats the ending and borrows nothing.
+  if (ownMatch && words.at(-1) === fullName.at(-1)) return ownMatch;
+  return (
+    matchSubstitute(words) ??
+    matchWithSharedEnding(words, fullName) ??
+    ownMatch ??
+    matchName([...words, ...fullName])
+  );
+}
+
+/** Matches the last alternative, which can borrow the start of the first: "walnut halves or pieces". */
+function matchLastAlternative(
+  words: readonly string[],
+  firstWords: readonly string[],
+): Alternative {
+  const sharedMatch =
+    firstWords.length > 1 && !isRemark(words)
+      ? matchName([...firstWords.slice(0, -1), ...words])
+      : null;
+  const ownMatch = matchName(words) ?? matchSubstitute(words);
+  return words.length === 1 ? (sharedMatch ?? ownMatch) : (ownMatch ?? sharedMatch);
 }
 
 /** Matches each alternative of a name such as "honey or maple syrup" or "light or dark brown sugar". */
 export function matchAlternatives(nameWords: readonly string[]): Alternative[] {
   const parts = splitAtOr(nameWords);
-  if (parts.length === 1) return [matchName(nameWords)];
+  const [firstPart = []] = parts;
+  if (parts.length <= 1) return [matchName(firstPart)];
 
-  const firstPart = parts[0] ?? [];
-  const lastPart = parts.at(-1) ?? [];
-  return parts.flatMap((part) => {
-    if (part !== lastPart) {
-      const ownMatch = isAttribute(part, lastPart) ? null : matchName(part);
-      const sharedMatch = matchWithSharedEnding(part, lastPart);
-      // "milk or dark chocolate chips" shares its ending; "white sugar or brown sugar" does not.
-      const sharesEnding = ownMatch === null || part.at(-1) !== lastPart.at(-1);
-      return [(sharesEnding ? sharedMatch : null) ?? ownMatch ?? matchSubstitute(part)];
-    }
-    // In "walnut halves or pieces" and "coconut butter or oil", one word replaces the last.
-    const sharedMatch =
-      part.length === 1 && firstPart.length > 1
-        ? matchName([...firstPart.slice(0, -1), ...part])
-        : null;
-    const match = sharedMatch ?? matchName(part) ?? matchSubstitute(part);
+  return parts.flatMap((part, index) => {
+    const laterParts = parts.slice(index + 1);
+    const fullName =
+      laterParts.find((words) => words.length > 1 && PRODUCT_NOUNS.has(words.at(-1) ?? '')) ??
+      laterParts.at(-1);
+    if (fullName) return [matchEarlierAlternative(part, fullName)];
+    const match = matchLastAlternative(part, firstPart);
     return match === null && isRemark(part) ? [] : [match];
   });
 }

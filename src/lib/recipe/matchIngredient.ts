@@ -3,6 +3,7 @@ import { isWithinTolerance } from '../rounding';
 import type { ClassifiedClause } from './classifyClauses';
 import { type Alternative, applyNote, matchAlternatives } from './matchAlternatives';
 import { hasRuleWord, isNeutralWord } from './matchName';
+import { removeBrands } from './removeBrands';
 import { LIST_ADJECTIVES } from './tables/descriptors';
 import { KOSHER_SALT_IDS } from './tables/ingredientNames';
 import { REMARK_WORDS } from './tables/lineWords';
@@ -41,7 +42,7 @@ function splitNameAndNotes(clauses: readonly ClassifiedClause[]): {
   let nameWords: string[] = [];
   const notes: string[][] = [];
   for (const { description, bracketGroup } of clauses) {
-    const words = listStems(description);
+    const words = removeBrands(listStems(description));
     if (words.length === 0) continue;
     const joinedWords = bracketGroup === 0 ? joinName(nameWords, words) : null;
     if (joinedWords) nameWords = joinedWords;
@@ -103,8 +104,11 @@ export function matchIngredient(
   const [ingredientId] = ingredientIds;
   if (ingredientId === undefined) return UNKNOWN;
 
-  if (ownNotes.some((note) => note[0] !== 'or' && hasRuleWord(ingredientId, 'exclusions', note)))
-    return UNKNOWN;
+  const qualifiers = [
+    ...(alternatives.includes(null) ? [] : nameWords),
+    ...ownNotes.filter((note) => note[0] !== 'or').flat(),
+  ];
+  if (hasRuleWord(ingredientId, 'exclusions', qualifiers)) return UNKNOWN;
 
   const isCertain =
     alternatives.every((alternative) => alternative?.isAmbiguous === false) &&

@@ -83,7 +83,8 @@ export function listUnitReadings(
   quantity: WrittenQuantity,
 ): readonly UnitReading[] {
   const mayBeFluid =
-    DENSE_LIQUID_IDS.has(getMatchedId(line)) &&
+    line.match.type === 'known' &&
+    DENSE_LIQUID_IDS.has(line.match.ingredientId) &&
     line.quantities.length === 1 &&
     isInUnits(quantity, 'oz');
   return mayBeFluid ? ['oz', 'floz'] : (findUnitReadings(quantity) ?? []);

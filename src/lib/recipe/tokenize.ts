@@ -11,7 +11,7 @@ export interface Token {
 }
 
 /** Trade marks, footnote marks, Markdown emphasis and prices. */
-const DECORATION = /[®™©†‡_]|\*(?! ?\d)|[¹²³⁴-⁹]+(?![/⁄])|[$£€] ?\d[\d.,]*/g;
+const DECORATION = /[®™©](?:['’]s)?|[†‡_]|\*(?! ?\d)|[¹²³⁴-⁹]+(?![/⁄])|[$£€] ?\d[\d.,]*/gi;
 const PERCENTAGE = /\d+(?:\.\d+)? ?(?:%|per ?cent\b)/;
 const FRACTION = /(?:\d+(?: ?[-&+] ?| and | ))?\d+ ?\/ ?\d+/;
 const DECIMAL = /\d+(?:[.,]\d+| 0\d\d)*|\.\d+/;

@@ -9,9 +9,8 @@ export const NEUTRAL_DESCRIPTORS = createWordSet(
   'additional optional divided needed taste very well slightly lightly firmly tightly finely',
   'coarsely roughly thinly freshly level leveled levelled spooned unsifted weight',
   'cold cool cooled chilled warm warmed lukewarm tepid hot room temperature temp softened',
-  'just excellent highest possible basic pasteurized pasteurised mixed dissolved blended slaked',
+  'just excellent highest possible basic pasteurized pasteurised mixed dissolved blended slaked tossed',
   'small medium large store bought homemade free range style brand',
-  'king arthur gold medal pillsbury domino hershey nestle ghirardelli kerrygold quaker land o lake',
 );
 
 interface DescriptorRule {
@@ -25,7 +24,7 @@ interface DescriptorRule {
   conflicts?: string;
   /** Words that may contradict it in a note, and make it another ingredient in the name. */
   conflictsInNote?: string;
-  /** Words in a later note that make it another ingredient: "ginger, grated". */
+  /** Words in the name or a note that make it another ingredient: "ginger, grated". */
   exclusions?: string;
 }
 
@@ -39,11 +38,14 @@ export const DESCRIPTOR_RULES: readonly DescriptorRule[] = [
   { ids: 'flour-wholemeal', allowed: 'white strong bread' },
   { ids: 'cornmeal', allowed: 'white coarse grind instant quick cooking' },
   { ids: 'cocoa', allowed: 'dark processed dutched raw unsweetened' },
-  { ids: 'sugar-granulated sugar-caster', allowed: 'cane white golden fine unrefined granulated' },
+  {
+    ids: 'sugar-granulated sugar-caster',
+    allowed: 'cane white golden fine unrefined granulated sifted',
+  },
   { ids: 'sugar-icing', allowed: 'white', conflictsInName: 'sifted sieved', conflicts: 'packed' },
   {
     ids: 'sugar-brown',
-    allowed: 'golden cane unrefined',
+    allowed: 'golden cane unrefined sifted',
     conflicts: 'loosely loose lightly unpacked',
   },
   { ids: 'sugar-demerara', allowed: 'cane' },
@@ -59,10 +61,19 @@ export const DESCRIPTOR_RULES: readonly DescriptorRule[] = [
     ids: 'milk buttermilk cream-soured yoghurt cheese-cream',
     allowed: 'fresh whole full low reduced non half fat lowfat nonfat light lite skim dairy cow',
   },
-  { ids: 'milk', allowed: 'scalded boiling ice lactose' },
+  {
+    ids: 'milk',
+    allowed: 'scalded boiling ice lactose',
+    exclusions: 'powder powdered dry dried evaporated malted',
+  },
   { ids: 'buttermilk', allowed: 'shaken' },
   { ids: 'yoghurt', allowed: 'milk thick unsweetened unflavored live strained' },
-  { ids: 'cream', allowed: 'fresh sweet thick full fat', conflictsInName: 'whipped' },
+  {
+    ids: 'cream',
+    allowed: 'fresh sweet thick full fat',
+    conflictsInName: 'whipped',
+    exclusions: 'clotted',
+  },
   { ids: 'cheese-cream', conflictsInName: 'whipped' },
   {
     ids: 'cheese-cheddar',
@@ -74,26 +85,27 @@ export const DESCRIPTOR_RULES: readonly DescriptorRule[] = [
   { ids: 'egg-yolk', allowed: 'beaten' },
   {
     ids: 'butter',
-    allowed: 'sweet ice soft firm frozen european',
-    conflictsInName: 'whipped grated cubed diced',
+    allowed: 'sweet ice soft firm frozen european french irish cubed diced',
+    conflictsInName: 'whipped grated',
   },
   {
     ids: 'oil-vegetable',
     allowed: 'vegetable light mild flavorless flavourless flavored flavoured tasting seed frying',
   },
   { ids: 'oil-olive', allowed: 'light mild fruity flavored flavoured italian spanish greek' },
-  { ids: 'oil-', allowed: 'pressed expeller refined unrefined' },
+  { ids: 'oil-', allowed: 'crisco pressed expeller refined unrefined' },
   { ids: 'oil-coconut', allowed: 'melted solid' },
-  { ids: 'shortening', allowed: 'solid melted all' },
+  { ids: 'shortening', allowed: 'solid melted all butter flavor flavored' },
   { ids: 'water', allowed: 'boiling boiled ice iced icy filtered fresh spring bottled still hand' },
   {
     ids: 'oats- rice- couscous quinoa pasta- semolina cornmeal',
     allowed: 'uncooked raw dry dried',
     conflictsInNote: 'cooked steamed boiled leftover',
   },
-  { ids: 'oats-', allowed: 'whole jumbo cook gluten' },
+  { ids: 'oats-', allowed: 'whole jumbo instant cook gluten' },
   { ids: 'rice- quinoa', allowed: 'rinsed' },
-  { ids: 'couscous', allowed: 'instant' },
+  { ids: 'rice-', exclusions: 'medium small short puffed flaked' },
+  { ids: 'couscous', allowed: 'instant', exclusions: 'pearl pearled israeli large giant' },
   {
     ids: 'breadcrumbs-',
     allowed: 'fine white unseasoned unflavored',
@@ -103,7 +115,7 @@ export const DESCRIPTOR_RULES: readonly DescriptorRule[] = [
   { ids: 'almonds-', allowed: 'blanched unblanched natural superfine' },
   {
     ids: 'walnuts pecans',
-    allowed: 'shelled broken minced california',
+    allowed: 'shelled broken minced black california',
     conflicts: 'halve half halved whole',
   },
   { ids: 'coconut-', allowed: 'unsweetened fine' },
@@ -122,7 +134,7 @@ export const DESCRIPTOR_RULES: readonly DescriptorRule[] = [
     allowed: 'dry dried active acting rise rising granulated granular',
     exclusions: 'fresh',
   },
-  { ids: 'salt-table', allowed: 'grain grained ground' },
+  { ids: 'salt-table', allowed: 'grain grained ground morton' },
   { ids: 'salt-kosher-', allowed: 'coarse' },
   { ids: 'salt-flaky', conflicts: 'crushed' },
   { ids: 'salt-coarse', allowed: 'grain grained' },
@@ -148,7 +160,7 @@ export const NOTE_FILLER_WORDS = createWordSet(
 /** First words of a note that names no ingredient: "see tip", "or less". */
 export const REMARK_START_WORDS = createWordSet(
   'see note tip less so as to at enough just cut sift spoon scoop beaten frozen depending any',
-  'approx approximately around only cooked do don dont no can but then up',
+  'approx approximately around only cooked do don dont no can but then until twice once over up',
 );
 
 /** Adjectives that a comma can separate from their noun: "chopped, toasted pecans". */

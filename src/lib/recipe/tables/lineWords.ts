@@ -72,7 +72,7 @@ export const EXTRACT_WORDS = createWordSet(
 export const NON_COUNT_WORDS = createWordSet(
   'second sec minute min hour hr h week month year time am pm',
   'inch inche in cm mm centimetre centimeter " ″ ° degree deg c f mg percent',
-  'serving people person calorie kcal cal kj stars review rating comment vote step st nd rd th',
+  'serving people person calorie kcal cal kj stars review rating comment vote step ingredient layer bowl st nd rd th',
 );
 /** Labels of recipe metadata and nutrition facts: "Yield: 2 cups", "Protein 5 g". */
 export const METADATA_WORDS = createWordSet(
@@ -93,7 +93,9 @@ export const STEP_START_WORDS = createWordSet(
   'after before finally for in meanwhile next now once then to using when while',
 );
 /** Words that occur near the start of a sentence but not of an ingredient name. */
-export const SENTENCE_WORDS = createWordSet('the together until your you my is are it this we i');
+export const SENTENCE_WORDS = createWordSet(
+  'the together until your you our my is are it this we i',
+);
 
 export const HEADING_WORDS = createWordSet(
   'ingredients method instructions directions preparation steps notes equipment',
