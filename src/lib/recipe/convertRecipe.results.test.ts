@@ -68,6 +68,8 @@ describe('scaled lines', () => {
     ['1 heaped tbsp tahini', 2, '2 heaped tbsp', 'tahini'],
     ['1 cup plus 1 tbsp cider', 2, '2 cups + 2 tbsp', 'cider'],
     ['150ml/5fl oz sherry', 1.5, '225 ml', 'sherry'],
+    ['2 ounces lime juice', 2, '4 ounces', 'lime juice'],
+    ['8 oz (240 ml) coffee', 2, '16 oz', 'coffee'],
     ['1 pint cherries', 1, '1 pint', 'cherries'],
     ['⅛ tsp cloves', 0.5, '0.063 tsp', 'cloves'],
     ['2 (330 ml) bottles stout', 2, '4', '(330 ml) bottles stout'],

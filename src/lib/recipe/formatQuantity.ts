@@ -18,7 +18,9 @@ function formatAmount(amount: number, unit: WrittenUnit | null): string {
   return amount < SMALLEST_FRACTION ? formatDecimal(amount, 2) : roundToFraction(amount).text;
 }
 
-/** Returns the unit as written, with a full name in the singular or plural that amountText needs. */
+/**
+ * Returns the unit as written, with a full name in the singular or plural that amountText needs.
+ */
 function inflectUnit({ text, definition }: WrittenUnit, amountText: string): string {
   const singular = text.replace(/s$/i, '');
   if (!definition.names.some((name) => singular.toLowerCase().endsWith(name))) return text;
@@ -27,7 +29,9 @@ function inflectUnit({ text, definition }: WrittenUnit, amountText: string): str
   return singular + (singular === singular.toUpperCase() ? 'S' : 's');
 }
 
-/** Formats a quantity times multiplier in its original units: "1½ cups", "2 cups + 4 tbsp", "6–8". */
+/**
+ * Formats a quantity times multiplier in its original units: "1½ cups", "2 cups + 4 tbsp", "6–8".
+ */
 export function formatQuantity(
   { minimum, maximum }: WrittenQuantity,
   multiplier: number,

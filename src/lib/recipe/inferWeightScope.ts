@@ -52,7 +52,9 @@ export function inferWeightScope(clauses: readonly ClassifiedClause[]): WeightSc
   return hasSingularUnit(size) || (words.some(isItemWord) && !isApproximate) ? 'each' : null;
 }
 
-/** Keeps only the first run of sizes after a count: "2 (8 oz) packs cheese (450 g)" has two scopes. */
+/**
+ * Keeps only the first run of sizes after a count: "2 (8 oz) packs cheese (450 g)" has two scopes.
+ */
 export function removeLaterSizes(clauses: readonly ClassifiedClause[]): ClassifiedClause[] {
   let hasSize = false;
   let hasRunEnded = false;

@@ -55,7 +55,10 @@ function isAttribute(words: readonly string[], fullName: readonly string[]): boo
   );
 }
 
-/** Whether words name no particular ingredient: "less", "other nuts", "see tip", "melted and cooled". */
+/**
+ * Whether words name no particular ingredient: "less", "other nuts", "see tip", "melted and
+ * cooled".
+ */
 function isRemark(words: readonly string[]): boolean {
   if (['other', 'another', 'any', 'similar', 'your'].includes(words[0] ?? '')) return true;
   const ownWords = words.filter((word) => !isNeutralWord(word));
@@ -75,17 +78,19 @@ function matchEarlierAlternative(
   fullName: readonly string[],
 ): Alternative {
   const ownMatch = isAttribute(words, fullName) ? null : matchName(words);
-  // "white sugar or brown sugar" repeats the ending and borrows nothing.
-  if (ownMatch && words.at(-1) === fullName.at(-1)) return ownMatch;
+
   return (
+    ownMatch ??
     matchSubstitute(words) ??
     matchWithSharedEnding(words, fullName) ??
-    ownMatch ??
     matchName([...words, ...fullName])
   );
 }
 
-/** Matches the last alternative, which can borrow the start of the first: "walnut halves or pieces". */
+/**
+ * Matches the last alternative, which can borrow the start of the first: "walnut halves or
+ * pieces".
+ */
 function matchLastAlternative(
   words: readonly string[],
   firstWords: readonly string[],
@@ -98,7 +103,10 @@ function matchLastAlternative(
   return words.length === 1 ? (sharedMatch ?? ownMatch) : (ownMatch ?? sharedMatch);
 }
 
-/** Matches each alternative of a name such as "honey or maple syrup" or "light or dark brown sugar". */
+/**
+ * Matches each alternative of a name such as "honey or maple syrup" or "light or dark brown
+ * sugar".
+ */
 export function matchAlternatives(nameWords: readonly string[]): Alternative[] {
   const parts = splitAtOr(nameWords);
   const [firstPart = []] = parts;

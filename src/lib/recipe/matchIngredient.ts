@@ -26,7 +26,9 @@ function isKnownName(words: readonly string[]): boolean {
   return matchAlternatives(words).some((alternative) => alternative !== null);
 }
 
-/** Returns the name continued by words, as in "cold, unsalted butter", or null if words are a note. */
+/**
+ * Returns the name continued by words, as in "cold, unsalted butter", or null if words are a note.
+ */
 function joinName(nameWords: readonly string[], words: readonly string[]): string[] | null {
   if (nameWords.every((word) => isNeutralWord(word) || LIST_ADJECTIVES.has(word)))
     return [...nameWords, ...words];
@@ -80,7 +82,9 @@ function getAmbiguityReason(
   return alternatives.length > 1 ? 'alternatives' : 'ingredient';
 }
 
-/** Identifies the ingredient of a line. unitModifiers are words such as "packed" before the unit. */
+/**
+ * Identifies the ingredient of a line. unitModifiers are words such as "packed" before the unit.
+ */
 export function matchIngredient(
   clauses: readonly ClassifiedClause[],
   unitModifiers: string[],

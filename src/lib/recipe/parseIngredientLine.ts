@@ -3,6 +3,7 @@ import { type ClassifiedClause, classifyClauses } from './classifyClauses';
 import { collectQuantities } from './collectQuantities';
 import { inferWeightScope, removeLaterSizes } from './inferWeightScope';
 import { locateAmount } from './locateAmount';
+import { markFluidOunces } from './markFluidOunces';
 import { type IngredientMatch, matchIngredient } from './matchIngredient';
 import { splitClauses } from './splitClauses';
 import { EQUIPMENT_WORDS, NOT_LEVEL_WORDS, UNIT_SIZE_WORDS } from './tables/lineWords';
@@ -30,7 +31,7 @@ export interface IngredientLine {
 const MAXIMUM_LINE_LENGTH = 400;
 const EMPTY_BRACKETS = / ?[([][ ,;/]*[)\]]/g;
 const PUNCTUATION_AFTER_BRACKET = /\([ ,;/]+/g;
-const DANGLING_PUNCTUATION = /^(?:[ ,;:/)\]|=-]|of )+|[ ,;:/|=-]+$|[,;] ?(?=[,;)])/gi;
+const DANGLING_PUNCTUATION = /^(?:[ ,;:/)\]|=-]|of )+|[ ,;:/|=-]+$|[,;] ?(?=[,;)])| (?=[,)])/gi;
 
 function formatName(tokens: readonly Token[]): string {
   return joinTokens(tokens)
@@ -51,13 +52,32 @@ function removeQuantities(tokens: readonly Token[], clauses: readonly Classified
   return tokens.filter((token) => !removedTokens.has(token));
 }
 
-/** Whether the line sizes a piece of equipment: "2 lb loaf tin", unlike "400 g tin". */
-function describesEquipment(clauses: readonly ClassifiedClause[]): boolean {
+function listNameWords(clauses: readonly ClassifiedClause[]): string[] {
   const nameClause = clauses.find(
     (clause) => clause.bracketGroup === 0 && clause.description.length > 0,
   );
-  const words = listStems(nameClause?.description ?? []);
-  return words.length > 1 && EQUIPMENT_WORDS.has(words.at(-1) ?? '');
+  return listStems(nameClause?.description ?? []);
+}
+
+/** Whether the line sizes a piece of equipment: "2 lb loaf tin", unlike "400 g tin". */
+function isEquipment(nameWords: readonly string[]): boolean {
+  return nameWords.length > 1 && EQUIPMENT_WORDS.has(nameWords.at(-1) ?? '');
+}
+
+/** Whether no word makes the measure heaped or scant. modifiers are the words before the unit. */
+function isLevelMeasure(
+  modifiers: readonly string[],
+  clauses: readonly ClassifiedClause[],
+): boolean {
+  const laterWords = listStems(
+    clauses.flatMap(({ role, before, after, description }) =>
+      role === 'equivalent' ? [...before, ...after] : description,
+    ),
+  );
+  return (
+    !modifiers.some((word) => UNIT_SIZE_WORDS.has(word)) &&
+    ![...modifiers, ...laterWords].some((word) => NOT_LEVEL_WORDS.has(word))
+  );
 }
 
 /** Whether a count follows the measure: "400 g tin x 2". */
@@ -80,8 +100,8 @@ export function parseIngredientLine(text: string): IngredientLine | null {
   const quantity = addCountReading(located);
   const restTokens = tokens.slice(quantity.endIndex);
   const clauses = classifyClauses(splitClauses(tokens, quantity.endIndex));
-  if (describesEquipment(clauses) || (!isCount(quantity) && hasTrailingFactor(restTokens)))
-    return null;
+  const nameWords = listNameWords(clauses);
+  if (isEquipment(nameWords) || (!isCount(quantity) && hasTrailingFactor(restTokens))) return null;
 
   const amountClauses = isCount(quantity) ? removeLaterSizes(clauses) : clauses;
   const quantities = collectQuantities(quantity, amountClauses);
@@ -89,11 +109,7 @@ export function parseIngredientLine(text: string): IngredientLine | null {
     ...tokens.slice(0, startIndex).map((token) => token.value),
     ...quantities.flatMap(listTerms).flatMap((term) => term.unit?.modifiers ?? []),
   ];
-  const ownWords = listStems(
-    clauses.flatMap((clause) =>
-      clause.role === 'equivalent' ? [...clause.before, ...clause.after] : clause.description,
-    ),
-  );
+  const match = matchIngredient(clauses, modifiers);
   const isSingleItem = quantity.maximum === null && quantity.minimum[0]?.readings.larger === 1;
   const weightScope = isCount(quantity)
     ? (inferWeightScope(amountClauses) ?? (isSingleItem ? 'each' : null))
@@ -102,14 +118,12 @@ export function parseIngredientLine(text: string): IngredientLine | null {
 
   return {
     firstQuantity: isCount(quantity) ? quantity : (quantities[0] ?? quantity),
-    quantities,
+    quantities: markFluidOunces(quantities, match, nameWords.at(-1) ?? ''),
     weightScope,
-    match: matchIngredient(clauses, modifiers),
+    match,
     name,
     itemName: weightScope === 'total' ? name : formatName(restTokens),
-    isLevel:
-      !modifiers.some((word) => UNIT_SIZE_WORDS.has(word)) &&
-      ![...modifiers, ...ownWords].some((word) => NOT_LEVEL_WORDS.has(word)),
+    isLevel: isLevelMeasure(modifiers, clauses),
     hasExtraAmount: clauses.some(
       ({ role }) => role === 'extra' || (role === 'addend' && quantities.length === 0),
     ),

@@ -11,8 +11,8 @@ import { getValue, skipTokens, stemWord, type Token } from './tokenize';
 import {
   addQuantities,
   estimateSize,
-  hasOnlyUnits,
   isCount,
+  isInUnits,
   isMass,
   type Term,
   type WrittenQuantity,
@@ -73,10 +73,12 @@ function parseCompound(tokens: readonly Token[], startIndex: number): ParsedQuan
   return isRemainder ? { ...second, minimum: [...first.minimum, ...second.minimum] } : first;
 }
 
-/** Whether two numbers ratio apart are a count and a size: "2-14 oz cans", "1-8 oz cream cheese". */
+/**
+ * Whether two numbers ratio apart are a count and a size: "2-14 oz cans", "1-8 oz cream cheese".
+ */
 function isCountAndSize(size: WrittenQuantity, ratio: number, nextWord: string): boolean {
   if (CONTAINER_WORDS.has(stemWord(nextWord))) return ratio > 2;
-  return ratio >= 4 && hasOnlyUnits(size, (unit) => unit === 'oz' || unit === 'lb');
+  return ratio >= 4 && isInUnits(size, 'oz', 'lb');
 }
 
 function isRange(lower: ParsedQuantity, upper: ParsedQuantity, nextWord: string): boolean {

@@ -1,12 +1,13 @@
 import { type Unit } from '../units';
 import type { IngredientLine } from './parseIngredientLine';
-import { DENSE_LIQUID_IDS, LIQUID_IDS } from './tables/ingredientNames';
+import { DENSE_LIQUID_IDS } from './tables/ingredientNames';
 import { GRAM } from './tables/units';
 import type { UnitReading } from './types';
 import {
   estimateSize,
   hasAmbiguousNumber,
   hasOnlyUnits,
+  isInUnits,
   isMass,
   listTerms,
   type WrittenQuantity,
@@ -14,10 +15,6 @@ import {
 
 /** Publishers round small equivalents widely: 10 g for ½ oz is within this ratio. */
 const MAXIMUM_EQUIVALENT_RATIO = 1.5;
-
-function isInUnits(quantity: WrittenQuantity, ...units: Unit[]): boolean {
-  return hasOnlyUnits(quantity, (unit) => units.includes(unit));
-}
 
 function findUnitReadings(quantity: WrittenQuantity): readonly UnitReading[] | undefined {
   return listTerms(quantity)
@@ -61,11 +58,7 @@ function combineContradictoryWeights(
 /** Selects the measure from which the weight is calculated, or undefined for a plain count. */
 export function selectQuantity(line: IngredientLine): WrittenQuantity | undefined {
   const matchedId = getMatchedId(line);
-  // In "240 ml/8 oz milk", the ounces are fluid.
-  const hasFluidOunces =
-    LIQUID_IDS.has(matchedId) && line.quantities.some((quantity) => isInUnits(quantity, 'ml'));
-  const isUsable = (unit: Unit): boolean =>
-    (unit !== 'stick' || matchedId === 'butter') && (unit !== 'oz' || !hasFluidOunces);
+  const isUsable = (unit: Unit): boolean => unit !== 'stick' || matchedId === 'butter';
   const [best, second] = line.quantities
     .filter((quantity) => hasOnlyUnits(quantity, isUsable))
     .sort((left, right) => rankQuantity(left) - rankQuantity(right));
@@ -77,7 +70,9 @@ export function findCupsAndSpoons(line: IngredientLine): WrittenQuantity | undef
   return line.quantities.find((quantity) => isInUnits(quantity, 'cup', 'tbsp', 'tsp'));
 }
 
-/** Lists the possible meanings of the unit of quantity. The list is empty when there is only one. */
+/**
+ * Lists the possible meanings of the unit of quantity. The list is empty when there is only one.
+ */
 export function listUnitReadings(
   line: IngredientLine,
   quantity: WrittenQuantity,

@@ -14,7 +14,9 @@ export interface RecipeOptions {
   corrections?: ReadonlyMap<string, LineCorrection>;
 }
 
-/** One meaning of an ambiguous unit: "T" in capitals, a pint, quart or gallon, or ounces of milk. */
+/**
+ * One meaning of an ambiguous unit: "T" in capitals, a pint, quart or gallon, or ounces of milk.
+ */
 export type UnitReading =
   | 'tbsp'
   | 'tsp'

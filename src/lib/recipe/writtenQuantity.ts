@@ -29,6 +29,10 @@ export function hasOnlyUnits(
   );
 }
 
+export function isInUnits(quantity: WrittenQuantity, ...units: Unit[]): boolean {
+  return hasOnlyUnits(quantity, (unit) => units.includes(unit));
+}
+
 export function isCount(quantity: WrittenQuantity): boolean {
   return quantity.minimum.every((term) => term.unit === null);
 }

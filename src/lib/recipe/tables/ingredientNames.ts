@@ -17,7 +17,7 @@ export const EXTRA_NAMES: Record<string, readonly string[]> = {
     'peanut oil',
     'groundnut oil',
     'safflower oil',
-    'grape seed oil',
+    'grapeseed oil',
     'rape seed oil',
     'grape seed oil',
     'salad oil',
@@ -68,5 +68,10 @@ export const SUBSTITUTE_IDS: ReadonlyMap<string, string> = new Map([
 
 /** Liquids for which recipes can write "oz" for fluid ounces. */
 export const LIQUID_IDS = createWordSet('milk buttermilk cream water oil-vegetable oil-olive');
+/** Last words of names without an entry for which "oz" always means fluid ounces. */
+export const DRINK_NAMES = createWordSet(
+  'juice syrup liqueur rum gin vodka whiskey whisky bourbon brandy cognac tequila vermouth sherry',
+  'wine champagne beer ale stout cider soda vinegar dressing',
+);
 /** Those of LIQUID_IDS for which an ounce and a fluid ounce differ by more than 5%. */
 export const DENSE_LIQUID_IDS = createWordSet('milk buttermilk');

@@ -41,6 +41,7 @@ function defineUnit(
   };
 }
 
+export const FLUID_OUNCE = defineUnit(1, 'floz', 'fluidounce', 'floz flounce fluidoz');
 export const GRAM = defineUnit(1, 'g', 'gram gramme', 'g gr gm grm');
 export const TABLESPOON = defineUnit(
   1,
@@ -63,7 +64,7 @@ export const UNIT_DEFINITIONS: readonly UnitDefinition[] = [
   defineUnit(10, 'ml', 'centilitre centiliter', 'cl'),
   defineUnit(100, 'ml', 'decilitre deciliter', 'dl'),
   defineUnit(1000, 'ml', 'litre liter', 'l lt ltr'),
-  defineUnit(1, 'floz', 'fluidounce', 'floz flounce fluidoz'),
+  FLUID_OUNCE,
   defineUnit(500, 'ml', 'pint', 'pt', { readings: ['pintUs', 'pintUk'], subunits: ['floz'] }),
   defineUnit(1000, 'ml', 'quart', 'qt', { readings: ['quartUs', 'quartUk'] }),
   defineUnit(4000, 'ml', 'gallon', 'gal', { readings: ['gallonUs', 'gallonUk'] }),
