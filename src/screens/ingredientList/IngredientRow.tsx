@@ -1,20 +1,36 @@
 import { router } from 'expo-router';
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { Keyboard, View } from 'react-native';
-import { Pressable } from 'react-native-gesture-handler';
+import { BaseButton } from 'react-native-gesture-handler';
 
 import { usePinToggle } from '../../components/usePinToggle';
 import { t } from '../../i18n';
-import { formatDensity } from '../../i18n/formatMeasure';
+import { formatDensity } from '../../i18n/formatDensity';
 import { useCupStandard, useIsPinned } from '../../state/appContext';
-import { SPACING, TEXT_STYLES } from '../../theme';
+import { TEXT_STYLES } from '../../theme';
 import { AppText } from '../../ui/AppText';
 import { Icon } from '../../ui/Icon';
 import { useListRowStyle } from '../../ui/listStyles';
-import { createThemedStyles, useIsLargeText } from '../../ui/themeContext';
+import { createThemedStyles, useIsLargeText, useTheme } from '../../ui/themeContext';
 import type { RowItem } from './listItems';
 
 const LONG_PRESS_DURATION_MS = 400;
+const PER_CUP = t('measure.perCupSuffix');
+const PER_CUP_SUFFIX = (
+  <AppText
+    variant="caption"
+    color="textMuted"
+    style={{ lineHeight: TEXT_STYLES.quantity.lineHeight }}
+  >
+    {PER_CUP}
+  </AppText>
+);
+const PIN_ACTIONS = [{ name: 'togglePin', label: t('pins.pin') }];
+const UNPIN_ACTIONS = [{ name: 'togglePin', label: t('pins.unpin') }];
+
+interface IngredientRowProps extends RowItem {
+  testIdPrefix?: string;
+}
 
 function capitalize(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
@@ -23,16 +39,18 @@ function capitalize(text: string): string {
 export const IngredientRow = memo(function IngredientRow({
   ingredient,
   alias,
-  isInPinnedSection,
+  testIdPrefix = 'ingredient-row',
   isFirst,
   isLast,
-}: RowItem): ReactElement {
+}: IngredientRowProps): ReactElement {
   const styles = useStyles();
   const rowStyle = useListRowStyle({ isFirst, isLast });
+  const { colors } = useTheme();
+  const [isPressed, setIsPressed] = useState(false);
   const isLargeText = useIsLargeText();
   const isPinned = useIsPinned(ingredient.id);
   const togglePin = usePinToggle();
-  const { cupWeight, density, spoken } = formatDensity(ingredient, useCupStandard());
+  const { cupWeight, density } = formatDensity(ingredient, useCupStandard());
   const subtitle = capitalize(alias ?? ingredient.aliases[0] ?? '');
 
   function openIngredient(): void {
@@ -41,42 +59,48 @@ export const IngredientRow = memo(function IngredientRow({
   }
 
   return (
-    <Pressable
+    <BaseButton
       accessibilityRole="button"
-      accessibilityLabel={`${ingredient.name}, ${subtitle}, ${spoken}${isPinned ? `, ${t('pins.pinned')}` : ''}`}
-      accessibilityActions={[{ name: 'togglePin', label: t(isPinned ? 'pins.unpin' : 'pins.pin') }]}
+      accessibilityLabel={`${ingredient.name}, ${subtitle}, ${cupWeight}${PER_CUP}, ${density}${isPinned ? `, ${t('pins.pinned')}` : ''}`}
+      accessibilityActions={isPinned ? UNPIN_ACTIONS : PIN_ACTIONS}
       onAccessibilityAction={() => togglePin(ingredient.id)}
       delayLongPress={LONG_PRESS_DURATION_MS}
       onLongPress={() => togglePin(ingredient.id)}
       onPress={openIngredient}
-      testID={`${isInPinnedSection ? 'pinned' : 'ingredient'}-row-${ingredient.id}`}
+      testID={`${testIdPrefix}-${ingredient.id}`}
+      onActiveStateChange={setIsPressed}
+      // Android reports no active state while the finger is down, and shows a ripple instead.
+      foreground
+      rippleColor={colors.border}
     >
-      {/* On Android this Pressable cannot draw per-side borders, so an inner view has the row style. */}
-      {({ pressed }) => (
-        <View style={[rowStyle, isLargeText && styles.stackedRow, pressed && styles.pressedRow]}>
-          <View style={!isLargeText && styles.names}>
-            <View style={styles.nameRow}>
-              <AppText variant="bodyBold">{ingredient.name}</AppText>
-              {isPinned && <Icon name="pin" size={16} color="primary" />}
-            </View>
-            <AppText variant="caption" color="textMuted">
-              {subtitle}
-            </AppText>
-          </View>
-          <View style={!isLargeText && styles.figures}>
-            <AppText variant="quantity">
-              {cupWeight}
-              <AppText variant="caption" color="textMuted" style={styles.suffix}>
-                {t('measure.perCupSuffix')}
-              </AppText>
-            </AppText>
-            <AppText variant="caption" color="textMuted">
-              {density}
-            </AppText>
-          </View>
+      {/* On Android this button cannot draw per-side borders, so an inner view has the row style. */}
+
+      <View style={[rowStyle, isLargeText && styles.stackedRow, isPressed && styles.pressedRow]}>
+        <View style={!isLargeText && styles.names}>
+          <AppText variant="bodyBold">
+            {ingredient.name}
+            {isPinned && (
+              <>
+                {'\u00a0'}
+                <Icon name="pin" size={16} color="primary" />
+              </>
+            )}
+          </AppText>
+          <AppText variant="caption" color="textMuted">
+            {subtitle}
+          </AppText>
         </View>
-      )}
-    </Pressable>
+        <View style={!isLargeText && styles.figures}>
+          <AppText variant="quantity">
+            {cupWeight}
+            {PER_CUP_SUFFIX}
+          </AppText>
+          <AppText variant="caption" color="textMuted">
+            {density}
+          </AppText>
+        </View>
+      </View>
+    </BaseButton>
   );
 });
 
@@ -84,7 +108,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   stackedRow: { flexDirection: 'column', alignItems: 'stretch', gap: 0 },
   pressedRow: { backgroundColor: colors.accentMuted },
   names: { flex: 1 },
-  nameRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+
   figures: { alignItems: 'flex-end' },
-  suffix: { lineHeight: TEXT_STYLES.quantity.lineHeight },
 }));

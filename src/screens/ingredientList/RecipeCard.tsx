@@ -15,7 +15,7 @@ export function RecipeCard(): ReactElement {
   const isLargeText = useIsLargeText();
   return (
     <SurfacePressable
-      aria-label={t('ingredientList.recipeTitle')}
+      aria-label={`${t('ingredientList.recipeTitle')}. ${t('ingredientList.recipeHelp')}`}
       elevation="card"
       fill="primary"
       borderRadius={RADII.inputCard}

@@ -1,12 +1,14 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { Category } from '../../data/ingredientTypes';
 import { t } from '../../i18n';
 import { SPACING } from '../../theme';
 import { AppText } from '../../ui/AppText';
 import { IconBadge } from '../../ui/IconBadge';
 import type { IconName } from '../../ui/iconGlyphs';
-import type { Section } from './listItems';
+
+type Section = Category | 'pinned';
 
 const SECTION_ICONS: Record<Section, IconName> = {
   pinned: 'pin',

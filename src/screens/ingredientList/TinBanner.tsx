@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { t } from '../../i18n';
@@ -10,7 +10,7 @@ import { Icon } from '../../ui/Icon';
 import { createThemedStyles } from '../../ui/themeContext';
 
 /** Shows the applied tin multiplier until it is dismissed. */
-export function TinBanner(): ReactElement | null {
+export const TinBanner = memo(function TinBanner(): ReactElement | null {
   const styles = useStyles();
   const multiplier = useTins((state) => state.appliedMultiplier);
   const setAppliedMultiplier = useTins((state) => state.setAppliedMultiplier);
@@ -31,7 +31,7 @@ export function TinBanner(): ReactElement | null {
       </FlatPressable>
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles(({ colors }) => ({
   banner: {

@@ -1,74 +1,61 @@
 import { INGREDIENTS } from '../../data/ingredients';
 import { CATEGORIES, type Category, type Ingredient } from '../../data/ingredientTypes';
-import { findIngredient } from '../../lib/findIngredient';
-import type { SearchMatch } from '../../lib/searchIngredients';
-import type { Pin } from '../../state/storedRecords';
+import { type SearchMatch, searchIngredients } from '../../lib/searchIngredients';
 import { getListPosition, type ListPosition } from '../../ui/listStyles';
 
-export type Section = Category | 'pinned';
-
-export interface RowItem extends SearchMatch, ListPosition {
-  isInPinnedSection: boolean;
-}
+export interface RowItem extends SearchMatch, ListPosition {}
 
 export type ListItem = { key: string } & (
-  | { type: 'recipeCard' }
-  | { type: 'searchSummary'; matchCount: number }
-  | { type: 'sectionHeader'; section: Section; rowCount: number }
-  | { type: 'noPins' }
-  | ({ type: 'row' } & RowItem)
+  { type: 'sectionHeader'; section: Category; rowCount: number } | ({ type: 'row' } & RowItem)
 );
 
-/** The first item keeps this key in both modes, so the scroll position has a constant anchor. */
-const FIRST_ITEM_KEY = 'first';
+export function isSearchQuery(query: string): boolean {
+  return query.trim() !== '';
+}
 
 /**
- * Catalogue and search rows are keyed by index, so a keystroke updates the mounted rows and does
- * not mount new ones, each with its own gesture handlers.
+ * Rows are keyed by their index among all rows, so a keystroke updates the mounted rows and does
+ * not mount new ones.
  */
-function getRowKey(index: number): string {
-  return `row-${index}`;
+function createRows(matches: readonly SearchMatch[], firstIndex: number): ListItem[] {
+  return matches.map((match, index) => ({
+    type: 'row',
+    key: `row-${firstIndex + index}`,
+    ...match,
+    ...getListPosition(index, matches.length),
+  }));
 }
 
-function createSection(section: Section, ingredients: readonly Ingredient[]): ListItem[] {
-  const isInPinnedSection = section === 'pinned';
+function createSection(section: Category): ListItem[] {
+  const isInSection = ({ category }: Ingredient): boolean => category === section;
+  const matches = INGREDIENTS.filter(isInSection).map((ingredient) => ({
+    ingredient,
+    alias: null,
+  }));
   return [
-    { type: 'sectionHeader', key: section, section, rowCount: ingredients.length },
-    ...ingredients.map((ingredient, index): ListItem => ({
-      type: 'row',
-      key: isInPinnedSection ? ingredient.id : getRowKey(INGREDIENTS.indexOf(ingredient)),
-      ingredient,
-      alias: null,
-      isInPinnedSection,
-      ...getListPosition(index, ingredients.length),
-    })),
+    { type: 'sectionHeader', key: section, section, rowCount: matches.length },
+    ...createRows(matches, INGREDIENTS.findIndex(isInSection)),
   ];
 }
 
-export function createCatalogueItems(pins: readonly Pin[]): ListItem[] {
-  const pinnedIngredients = pins.flatMap((pin) => findIngredient(pin.ingredientId) ?? []);
-  return [
-    { type: 'recipeCard', key: FIRST_ITEM_KEY },
-    ...createSection('pinned', pinnedIngredients),
-    ...(pins.length === 0 ? [{ type: 'noPins', key: 'no-pins' } as const] : []),
-    ...CATEGORIES.flatMap((category) =>
-      createSection(
-        category,
-        INGREDIENTS.filter((ingredient) => ingredient.category === category),
-      ),
-    ),
-  ];
+const CATALOGUE_ITEMS = CATEGORIES.flatMap(createSection);
+
+/** How many rows fit between the search field and the keyboard. */
+const LEADING_ROW_COUNT = 5;
+
+interface ListItems {
+  /** The first LEADING_ROW_COUNT rows, and the header above them. */
+  leadingItems: ListItem[];
+  trailingItems: ListItem[];
 }
 
-export function createSearchItems(matches: readonly SearchMatch[]): ListItem[] {
-  return [
-    { type: 'searchSummary', key: FIRST_ITEM_KEY, matchCount: matches.length },
-    ...matches.map((match, index): ListItem => ({
-      type: 'row',
-      key: getRowKey(index),
-      ...match,
-      isInPinnedSection: false,
-      ...getListPosition(index, matches.length),
-    })),
-  ];
+/** Returns the search results for query, or the categories when it is blank. */
+export function createListItems(query: string): ListItems {
+  const isSearch = isSearchQuery(query);
+  const items = isSearch ? createRows(searchIngredients(query), 0) : CATALOGUE_ITEMS;
+  const leadingItemCount = LEADING_ROW_COUNT + (isSearch ? 0 : 1);
+  return {
+    leadingItems: items.slice(0, leadingItemCount),
+    trailingItems: items.slice(leadingItemCount),
+  };
 }
