@@ -20,7 +20,7 @@ export function CupStandardPicker({ onSelect }: { onSelect?: () => void }): Reac
           key={cupStandard}
           title={t(`cupStandard.${cupStandard}`)}
           detail={formatCupVolume(cupStandard)}
-          label={`${t(`cupStandard.${cupStandard}`)}, ${formatCupVolume(cupStandard)}`}
+
           isSelected={cupStandard === selectedStandard}
           showsCheck
           testID={`cup-standard-${cupStandard}`}

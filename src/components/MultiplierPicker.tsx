@@ -28,7 +28,7 @@ export function MultiplierPicker({ selected, onSelect }: MultiplierPickerProps):
       {tinMultiplier !== null && (
         <Chip
           text={t('multiplier.custom', { amount: tinMultiplier.text })}
-          label={t('multiplier.spokenCustom', { amount: tinMultiplier.text })}
+          hint={t('multiplier.spoken', { amount: tinMultiplier.text })}
           isSelected={selected.isCustom}
           isFullWidth
           testID="multiplier-custom"
@@ -39,7 +39,7 @@ export function MultiplierPicker({ selected, onSelect }: MultiplierPickerProps):
         <Chip
           key={multiplier.value}
           text={`×${multiplier.text}`}
-          label={t('multiplier.spoken', { amount: spellFractions(multiplier.text) })}
+          hint={t('multiplier.spoken', { amount: spellFractions(multiplier.text) })}
           isSelected={!selected.isCustom && selected.value === multiplier.value}
           testID={`multiplier-${multiplier.value}`}
           onPress={() => selectMultiplier(multiplier)}

@@ -1,9 +1,5 @@
-import type { Ingredient } from '../data/ingredientTypes';
-import { getGramsPerCup } from '../lib/convert';
 import type { FractionGlyph } from '../lib/fractions';
 import type { Measure, MeasureTerm } from '../lib/measure';
-import { formatDecimal } from '../lib/rounding';
-import type { CupStandard } from '../lib/units';
 import { t } from '.';
 
 export interface MeasureSegment {
@@ -13,14 +9,12 @@ export interface MeasureSegment {
 
 /** Splits a measure's text into numbers and the words between them. */
 export function listMeasureSegments({ terms, isUpperBound }: Measure): MeasureSegment[] {
-  // A sum may wrap, but only before a plus sign.
-  const space = terms.length > 1 ? '\u00a0' : ' ';
   const segments = terms.flatMap(({ value, text, unit }, index) => {
     const unitName = t(`units.${unit}.${value > 1 ? 'plural' : 'singular'}`);
-    const separator = index < terms.length - 1 ? ` +${space}` : '';
+    const separator = index < terms.length - 1 ? ' + ' : '';
     return [
       { text, isNumber: true },
-      { text: `${space}${unitName}${separator}`, isNumber: false },
+      { text: ` ${unitName}${separator}`, isNumber: false },
     ];
   });
   return isUpperBound
@@ -53,28 +47,4 @@ function spellTerm({ value, text, unit }: MeasureTerm): string {
 export function spellMeasure({ terms, isUpperBound }: Measure): string {
   const words = terms.map(spellTerm).join(` ${t('measure.plus')} `);
   return isUpperBound ? `${t('measure.lessThan')} ${words}` : words;
-}
-
-interface DensityTexts {
-  /** "120 g" */
-  cupWeight: string;
-  /** "0.507 g/ml" */
-  density: string;
-  spoken: string;
-}
-
-export function formatDensity(ingredient: Ingredient, cupStandard: CupStandard): DensityTexts {
-  const grams = formatDecimal(getGramsPerCup(ingredient, cupStandard), 0);
-  const density = ingredient.densityGPerMl.toFixed(3);
-  return {
-    cupWeight: `${grams} ${t('units.g.plural')}`,
-    density: t('measure.density', { density }),
-    spoken: t('measure.spokenDensity', { grams, density }),
-  };
-}
-
-/** Returns "120 g per cup · 0.507 g/ml". */
-export function formatDensityLine(ingredient: Ingredient, cupStandard: CupStandard): string {
-  const { cupWeight, density } = formatDensity(ingredient, cupStandard);
-  return `${t('measure.perCup', { weight: cupWeight })} · ${density}`;
 }

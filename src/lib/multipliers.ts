@@ -9,7 +9,7 @@ export interface Multiplier {
 }
 
 /** Where a multiplier lies among the batch buttons. A bound is absent beyond the last button. */
-export type BatchHint =
+type BatchHint =
   | { kind: 'near'; nearest: Multiplier }
   | { kind: 'between'; lower?: Multiplier; upper?: Multiplier };
 

@@ -1,5 +1,5 @@
 /** A vulgar fraction, or the superscript numerator of a fraction such as ¹⁄₂. */
-const FRACTION_START = /[¼-¾⅐-⅞]|[¹²³⁰⁴-⁹]+(?=[/⁄])/g;
+const FRACTION_START = /[¼-¾⅐-⅞]|[¹²³⁰⁴-⁹]{1,3}(?=[/⁄])/g;
 const ARABIC_INDIC_DIGIT = /[\u0660-\u0669\u06f0-\u06f9]/g;
 /** Soft hyphen, zero-width characters and bidirectional marks. */
 const INVISIBLE_CHARACTER = /[\u00ad\u061c\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;

@@ -22,7 +22,7 @@ export type AmountFailure =
 export type AmountResult = { ok: true; value: number } | AmountFailure;
 
 /** Greater than 0 and at most 10000. */
-export const DEFAULT_AMOUNT_RANGE: AmountRange = { minimum: Number.MIN_VALUE, maximum: 10_000 };
+const DEFAULT_AMOUNT_RANGE: AmountRange = { minimum: Number.MIN_VALUE, maximum: 10_000 };
 
 const MAXIMUM_TEXT_LENGTH = 32;
 const INVALID: AmountFailure = { ok: false, error: 'invalid' };

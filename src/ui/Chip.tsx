@@ -8,7 +8,7 @@ import { SurfacePressable } from './SurfacePressable';
 interface ChipProps {
   text: string;
   /** The text in words, for screen readers. */
-  label: string;
+  hint: string;
   isSelected: boolean;
   onPress: () => void;
   /** Chips share a row equally by default; a full-width chip takes its own row. */
@@ -18,7 +18,7 @@ interface ChipProps {
 
 export function Chip({
   text,
-  label,
+  hint,
   isSelected,
   isFullWidth = false,
   ...pressableProps
@@ -26,7 +26,8 @@ export function Chip({
   return (
     <SurfacePressable
       role="radio"
-      aria-label={label}
+      aria-label={text}
+      accessibilityHint={hint}
       aria-checked={isSelected}
       elevation={isSelected ? 'raised' : 'soft'}
       fill={isSelected ? 'accent' : 'surface'}

@@ -10,6 +10,7 @@ import {
 import { MINIMUM_TOUCH_SIZE, PRESSED_OPACITY } from '../theme';
 
 export interface ControlProps extends Omit<PressableProps, 'style' | 'children'> {
+  /** Contains the visible text, which voice control matches. Spell abbreviations in the hint. */
   'aria-label': string;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;

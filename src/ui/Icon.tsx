@@ -1,5 +1,5 @@
 import createIconSet from '@expo/vector-icons/createIconSet';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { type ColorName, FONT_FAMILIES } from '../theme';
 import { ICON_GLYPHS, type IconName } from './iconGlyphs';
@@ -18,6 +18,10 @@ interface IconProps {
 }
 
 /** A decorative icon. The enclosing control carries the accessibility label. */
-export function Icon({ name, size = 22, color = 'text' }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  name,
+  size = 22,
+  color = 'text',
+}: IconProps): ReactElement {
   return <IconGlyph aria-hidden name={name} size={size} color={useTheme().colors[color]} />;
-}
+});

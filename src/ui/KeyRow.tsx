@@ -10,7 +10,7 @@ interface KeyRowProps<Key extends string> {
   keys: readonly Key[];
   getText?: (key: Key) => string;
   /** Returns the key in words, for screen readers. */
-  getLabel: (key: Key) => string;
+  getHint: (key: Key) => string;
   onPress: (key: Key) => void;
 }
 
@@ -18,7 +18,7 @@ interface KeyRowProps<Key extends string> {
 export function KeyRow<Key extends string>({
   keys,
   getText = String,
-  getLabel,
+  getHint,
   onPress,
 }: KeyRowProps<Key>): ReactElement {
   const styles = useStyles();
@@ -27,7 +27,8 @@ export function KeyRow<Key extends string>({
       {keys.map((key) => (
         <FlatPressable
           key={key}
-          aria-label={getLabel(key)}
+          aria-label={getText(key)}
+          accessibilityHint={getHint(key)}
           onPress={() => onPress(key)}
           style={styles.touchArea}
         >

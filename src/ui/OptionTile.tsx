@@ -9,8 +9,8 @@ import { SurfacePressable } from './SurfacePressable';
 interface OptionTileProps {
   title: string;
   detail: string;
-  /** The title and detail in words, for screen readers. */
-  label: string;
+  /** An abbreviated title in words, for screen readers. */
+  hint?: string;
   isSelected: boolean;
   onPress: () => void;
   showsCheck?: boolean;
@@ -20,7 +20,7 @@ interface OptionTileProps {
 export function OptionTile({
   title,
   detail,
-  label,
+  hint,
   isSelected,
   showsCheck = false,
   ...pressableProps
@@ -28,7 +28,8 @@ export function OptionTile({
   return (
     <SurfacePressable
       role="radio"
-      aria-label={label}
+      aria-label={`${title}, ${detail}`}
+      accessibilityHint={hint}
       aria-checked={isSelected}
       elevation={isSelected ? 'raised' : 'soft'}
       fill={isSelected ? 'accent' : 'surface'}

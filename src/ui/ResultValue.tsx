@@ -56,6 +56,11 @@ function fitFontSize(
   return minimumFontSize;
 }
 
+/** Replaces the spaces of a sum with non-breaking ones, except before its plus signs. */
+function keepTermsTogether(text: string): string {
+  return text.replace(/ (?!\+)/g, '\u00a0');
+}
+
 /** The large number of a ResultCard. It shrinks to fit, then wraps, and needs no second layout. */
 export function ResultValue({ segments, color, testID }: ResultValueProps): ReactElement {
   const maximumFontSize = useTheme().isCompact ? 48 : 64;
@@ -66,6 +71,7 @@ export function ResultValue({ segments, color, testID }: ResultValueProps): Reac
     maximumFontSize,
   );
 
+  const isSum = segments.some(({ text }) => text.includes('+'));
   const wordStyle = { fontSize: getWordFontSize(fontSize) };
 
   return (
@@ -76,7 +82,7 @@ export function ResultValue({ segments, color, testID }: ResultValueProps): Reac
             text
           ) : (
             <AppText key={index} variant="resultWord" color={color} style={wordStyle}>
-              {text}
+              {isSum ? keepTermsTogether(text) : text}
             </AppText>
           ),
         )}

@@ -8,6 +8,8 @@ import { FlatPressable } from './FlatPressable';
 import { Icon } from './Icon';
 import { createThemedStyles } from './themeContext';
 
+const CLEAR_LABEL = t('search.clearField');
+
 interface SearchFieldProps {
   label: string;
   value: string;
@@ -37,7 +39,7 @@ export function SearchField({
       />
       {value !== '' && (
         <FlatPressable
-          aria-label={t('search.clearField')}
+          aria-label={CLEAR_LABEL}
           onPress={() => onChangeText('')}
           style={styles.clearButton}
         >

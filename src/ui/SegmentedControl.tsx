@@ -12,8 +12,8 @@ interface SegmentedControlProps<Value extends string> {
   selectedValue: Value;
   onSelect: (value: Value) => void;
   getText: (value: Value) => string;
-  /** Returns the option in words, for screen readers. Defaults to getText. */
-  getLabel?: (value: Value) => string;
+  /** Returns an abbreviated option in words, for screen readers. */
+  getHint?: (value: Value) => string;
   testIdPrefix: string;
   style?: StyleProp<ViewStyle>;
 }
@@ -24,7 +24,7 @@ export function SegmentedControl<Value extends string>({
   selectedValue,
   onSelect,
   getText,
-  getLabel = getText,
+  getHint,
   testIdPrefix,
   style,
 }: SegmentedControlProps<Value>): ReactElement {
@@ -37,7 +37,8 @@ export function SegmentedControl<Value extends string>({
           <FlatPressable
             key={value}
             role="radio"
-            aria-label={getLabel(value)}
+            aria-label={getText(value)}
+            accessibilityHint={getHint?.(value)}
             aria-checked={isSelected}
             testID={`${testIdPrefix}-${value}`}
             onPress={() => onSelect(value)}

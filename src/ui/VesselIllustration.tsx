@@ -27,7 +27,7 @@ const VESSELS = {
   },
 };
 
-export type VesselName = keyof typeof VESSELS;
+type VesselName = keyof typeof VESSELS;
 
 interface DrawingProps {
   vessel: VesselName;

@@ -1,20 +1,24 @@
-import type { ScrollViewProps } from 'react-native';
+import { Keyboard, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '../theme';
 import { useTheme } from './themeContext';
+
+function dismissKeyboard(): void {
+  Keyboard.dismiss();
+}
 
 /** Returns the props that every scroll view and list of a screen shares. */
 export function useScrollProps(
   rowGap: number = 0,
 ): Pick<
   ScrollViewProps,
-  'keyboardDismissMode' | 'keyboardShouldPersistTaps' | 'contentContainerStyle'
+  'onScrollBeginDrag' | 'keyboardShouldPersistTaps' | 'contentContainerStyle'
 > {
   const { gutter } = useTheme();
   const { bottom } = useSafeAreaInsets();
   return {
-    keyboardDismissMode: 'on-drag',
+    onScrollBeginDrag: dismissKeyboard,
     // Without this, the first tap only dismisses the keyboard.
     keyboardShouldPersistTaps: 'handled',
     contentContainerStyle: {

@@ -74,7 +74,7 @@ export function AmountCard({ store }: { store: ConverterStore }): ReactElement {
         </View>
       </View>
       {hint !== null && <FieldHint text={hint} testID="amount-hint" />}
-      <KeyRow keys={FRACTION_GLYPHS} getLabel={spellFractions} onPress={pressFractionKey} />
+      <KeyRow keys={FRACTION_GLYPHS} getHint={spellFractions} onPress={pressFractionKey} />
     </InputCard>
   );
 }

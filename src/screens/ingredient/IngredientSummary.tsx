@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import type { Ingredient } from '../../data/ingredientTypes';
 import { t } from '../../i18n';
-import { formatDensity } from '../../i18n/formatMeasure';
+import { formatDensity } from '../../i18n/formatDensity';
 import { useCupStandard } from '../../state/appContext';
 import { AppText } from '../../ui/AppText';
 import { ScreenTitle } from '../../ui/ScreenTitle';

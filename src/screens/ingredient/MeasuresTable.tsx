@@ -51,7 +51,8 @@ export function MeasuresTable({ store }: { store: ConverterStore }): ReactElemen
     return (
       <FlatPressable
         key={index}
-        aria-label={`${spellMeasure(volume)}, ${spellMeasure(weight)}`}
+        aria-label={`${formatMeasure(volume)}, ${formatMeasure(weight)}`}
+        accessibilityHint={`${spellMeasure(volume)}, ${spellMeasure(weight)}`}
         onPress={() => loadMeasure(term.text, term.unit, weightUnit)}
         style={[styles.row, index > 0 && styles.dividedRow]}
       >

@@ -22,7 +22,8 @@ export function UnitButton({ store, side }: UnitButtonProps): ReactElement {
   const unit = useStore(store, (state) => state[side]);
   return (
     <FlatPressable
-      aria-label={`${t(`converter.${side}`)} ${t(`units.${unit}.spokenPlural`)}`}
+      aria-label={`${t(`converter.${side}`)} ${t(`units.${unit}.singular`)}`}
+      accessibilityHint={t(`units.${unit}.spokenPlural`)}
       testID={side === 'fromUnit' ? 'from-unit-button' : 'to-unit-button'}
       onPress={() => openSheet(<UnitSheet store={store} side={side} />)}
       style={styles.button}

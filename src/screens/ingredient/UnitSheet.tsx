@@ -53,7 +53,7 @@ export function UnitSheet({ store, side }: UnitSheetProps): ReactElement {
                 key={unit}
                 title={t(`units.${unit}.singular`)}
                 detail={describeUnit(unit, cupStandard)}
-                label={t(`units.${unit}.spokenPlural`)}
+                hint={t(`units.${unit}.spokenPlural`)}
                 isSelected={unit === selectedUnit}
                 testID={`unit-option-${unit}`}
                 onPress={() => {

@@ -48,7 +48,7 @@ export function TemperatureCard(): ReactElement {
           selectedValue={unit}
           onSelect={setUnit}
           getText={(value) => t(`oven.units.${value}`)}
-          getLabel={(value) => t(`oven.spokenUnits.${value}`)}
+          getHint={(value) => t(`oven.spokenUnits.${value}`)}
           testIdPrefix="oven-unit"
           style={styles.control}
         />
@@ -74,7 +74,7 @@ export function TemperatureCard(): ReactElement {
         <KeyRow
           keys={FRACTIONAL_GAS_MARKS}
           getText={(mark) => t('oven.gasKey', { mark })}
-          getLabel={(mark) => t('oven.gasKey', { mark: spellFractions(mark) })}
+          getHint={spellFractions}
           onPress={setText}
         />
       )}

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { INGREDIENTS } from '../../data/ingredients';
 import { t } from '../../i18n';
-import { formatDensityLine } from '../../i18n/formatMeasure';
+import { formatDensityLine } from '../../i18n/formatDensity';
 import type { RecipeLine } from '../../lib/recipe/types';
 import { searchIngredients } from '../../lib/searchIngredients';
 import { useCupStandard } from '../../state/appContext';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { t } from '../../i18n';
-import { formatDensityLine } from '../../i18n/formatMeasure';
+import { formatDensityLine } from '../../i18n/formatDensity';
 import { findIngredient } from '../../lib/findIngredient';
 import type { LineChoice, RecipeLine } from '../../lib/recipe/types';
 import type { CupStandard } from '../../lib/units';

@@ -2,7 +2,6 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { t } from '../../i18n';
-import { spellFractions } from '../../i18n/formatMeasure';
 import type { RecipeLine } from '../../lib/recipe/types';
 import { useCupStandard } from '../../state/appContext';
 import { AppText } from '../../ui/AppText';
@@ -32,7 +31,7 @@ export const RecipeRow = memo(function RecipeRow({
   const cupStandard = useCupStandard();
   const { openSheet } = useSheetControls();
 
-  if (line.kind === 'text') {
+  if (line.kind === 'text' && line.correction === null) {
     return (
       <View style={[rowStyle, styles.textRow]}>
         {line.isHeading ? (
@@ -47,7 +46,7 @@ export const RecipeRow = memo(function RecipeRow({
   }
 
   const { value, title, details, spokenResult } = describeLine(line, cupStandard);
-  const label = [spokenResult, ...details.map(spellFractions)].join('. ');
+  const label = [value, title, ...details].filter(Boolean).join('. ');
   const content = (
     <View style={[styles.content, isLargeText && styles.stackedContent]}>
       <View style={!isLargeText && styles.value}>
@@ -75,7 +74,13 @@ export const RecipeRow = memo(function RecipeRow({
 
   if (line.kind !== 'unresolved' && !line.acceptsIngredient && line.correction === null) {
     return (
-      <View accessible role="group" aria-label={label} style={rowStyle}>
+      <View
+        accessible
+        role="group"
+        aria-label={label}
+        accessibilityHint={spokenResult}
+        style={rowStyle}
+      >
         {content}
       </View>
     );
@@ -84,7 +89,7 @@ export const RecipeRow = memo(function RecipeRow({
   return (
     <FlatPressable
       aria-label={label}
-      accessibilityHint={t('recipe.opensSheet')}
+      accessibilityHint={`${spokenResult}. ${t('recipe.opensSheet')}`}
       onPress={() =>
         openSheet(
           line.kind === 'unresolved' || !line.acceptsIngredient ? (

@@ -1,13 +1,9 @@
 import { t } from '../../i18n';
-import {
-  formatDensityLine,
-  formatMeasure,
-  spellFractions,
-  spellMeasure,
-} from '../../i18n/formatMeasure';
+import { formatDensityLine } from '../../i18n/formatDensity';
+import { formatMeasure, spellFractions, spellMeasure } from '../../i18n/formatMeasure';
 import { formatGasMark, spellOvenSettings } from '../../i18n/formatOven';
 import { findIngredient } from '../../lib/findIngredient';
-import type { ConvertedLine, MeasureRange, RecipeLine, TextLine } from '../../lib/recipe/types';
+import type { ConvertedLine, MeasureRange, RecipeLine } from '../../lib/recipe/types';
 import type { CupStandard } from '../../lib/units';
 
 /** The content of a recipe row. */
@@ -49,10 +45,7 @@ function describeConvertedLine(line: ConvertedLine, cupStandard: CupStandard): L
   };
 }
 
-export function describeLine(
-  line: Exclude<RecipeLine, TextLine>,
-  cupStandard: CupStandard,
-): LineDescription {
+export function describeLine(line: RecipeLine, cupStandard: CupStandard): LineDescription {
   switch (line.kind) {
     case 'converted':
       return describeConvertedLine(line, cupStandard);
@@ -73,6 +66,14 @@ export function describeLine(
         value: null,
         title: line.text,
         details: [t(`recipe.questions.${line.reason}`)],
+        spokenResult: line.text,
+      };
+    // Only a line whose ambiguous amount was kept as written needs a description.
+    case 'text':
+      return {
+        value: '–',
+        title: line.text,
+        details: [t('recipe.keptUnscaled')],
         spokenResult: line.text,
       };
     case 'temperature':

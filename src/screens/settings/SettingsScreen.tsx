@@ -34,7 +34,7 @@ export function SettingsScreen(): ReactElement {
           selectedValue={settings.weightUnit}
           onSelect={(weightUnit) => updateSettings({ weightUnit })}
           getText={(unit) => t(`units.${unit}.plural`)}
-          getLabel={(unit) => t(`units.${unit}.spokenPlural`)}
+          getHint={(unit) => t(`units.${unit}.spokenPlural`)}
           testIdPrefix="weight-unit"
         />
 

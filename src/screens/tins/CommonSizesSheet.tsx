@@ -25,7 +25,7 @@ export function CommonSizesSheet({ role }: { role: TinRole }): ReactElement {
       <Chip
         key={size.join()}
         text={size.join('×')}
-        label={`${t(`tins.shapes.${shape}`)}, ${size.join(` ${t('tins.by')} `)} ${t(`tins.spokenUnits.${unit}`)}`}
+        hint={`${t(`tins.shapes.${shape}`)}, ${size.join(` ${t('tins.by')} `)} ${t(`tins.spokenUnits.${unit}`)}`}
         isSelected={
           shape === tin.shape &&
           unit === tin.unit &&

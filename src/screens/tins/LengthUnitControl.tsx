@@ -21,7 +21,7 @@ export function LengthUnitControl({
       values={LENGTH_UNITS}
       selectedValue={selectedUnit}
       getText={(unit) => t(`tins.units.${unit}`)}
-      getLabel={(unit) => t(`tins.spokenUnits.${unit}`)}
+      getHint={(unit) => t(`tins.spokenUnits.${unit}`)}
       style={styles.control}
       {...controlProps}
     />

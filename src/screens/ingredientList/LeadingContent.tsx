@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { t } from '../../i18n';
+import { EmptyState } from '../../ui/EmptyState';
+import { createListItems, isSearchQuery } from './listItems';
+import { PinnedSection } from './PinnedSection';
+import { RecipeCard } from './RecipeCard';
+import { renderListItem } from './renderListItem';
+
+/** A constant element, which React does not render again when the query changes. */
+const SHORTCUTS = (
+  <>
+    <RecipeCard />
+    <PinnedSection />
+  </>
+);
+
+interface LeadingContentProps {
+  query: string;
+  /** True while the rest of the list still shows the previous query. */
+  isListStale: boolean;
+  onClearSearch: () => void;
+}
+
+/** The top of the list, which is what shows above the keyboard. */
+export function LeadingContent({
+  query,
+  isListStale,
+  onClearSearch,
+}: LeadingContentProps): ReactElement {
+  const { height: windowHeight } = useWindowDimensions();
+
+  const { leadingItems, trailingItems } = createListItems(query);
+
+  return (
+    // A short result pushes the stale rows off the screen until they unmount.
+    <View style={isListStale && trailingItems.length === 0 && { minHeight: windowHeight }}>
+      <View style={isSearchQuery(query) && styles.hidden}>{SHORTCUTS}</View>
+      {leadingItems.map(renderListItem)}
+      {leadingItems.length === 0 && (
+        <EmptyState
+          title={t('search.noMatches')}
+          message={t('search.noMatchesHelp')}
+          actionLabel={t('search.clear')}
+          onAction={onClearSearch}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ hidden: { display: 'none' } });
