@@ -88,7 +88,7 @@ export const SCENES = {
   oven: (page) => page.goto('/oven'),
   'oven-gas': async (page) => {
     await openAndTap(page, '/oven', 'oven-unit-gas');
-    await tapButton(page, 'Gas one half');
+    await tapButton(page, 'Gas ½');
   },
   'oven-off-chart': (page) => openAndFill(page, '/oven', 'oven-input', '571.5'),
   'oven-out-of-range': (page) => openAndFill(page, '/oven', 'oven-input', '9999'),

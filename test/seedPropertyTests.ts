@@ -1,3 +1,3 @@
-import fc from 'fast-check';
+import { configureGlobal } from 'fast-check';
 
-fc.configureGlobal({ seed: 68, numRuns: 500 });
+configureGlobal({ seed: 68, numRuns: 500 });
