@@ -1,6 +1,6 @@
 import type { BundleReport } from './productionBundles';
 
-export const ANDROID_BUDGET_BYTES = 5_350_000;
+const ANDROID_BUDGET_BYTES = 5_350_000;
 
 const ENTRY_MODULE_PATH = '/index.ts';
 const DEVELOPMENT_MODULE_PATTERN = /^\/(dev|test)\/|\.test\.\w+$/;

@@ -1,17 +1,9 @@
 /** Fails if a production bundle contains development code or exceeds the size budget. */
-import { ANDROID_BUDGET_BYTES, findBundleViolations } from './bundleRules';
-import { measureProductionBundles } from './productionBundles';
-
-function formatMegabytes(byteCount: number): string {
-  return `${(byteCount / 1e6).toFixed(2)} MB`;
-}
+import { findBundleViolations } from './bundleRules';
+import { measureProductionBundles, printBundleSizes } from './productionBundles';
 
 const { android, ios } = measureProductionBundles();
-console.log(`Android bytecode: ${formatMegabytes(android.bytecodeBytes)}`);
-console.log(`Metro assets:     ${formatMegabytes(android.assetBytes)}`);
-console.log(`Embedded fonts:   ${formatMegabytes(android.fontBytes)}`);
-console.log(`Total:            ${formatMegabytes(android.totalBytes)}`);
-console.log(`Budget:           ${formatMegabytes(ANDROID_BUDGET_BYTES)}`);
+printBundleSizes(android);
 
 const violations = findBundleViolations(android, ios);
 if (violations.length > 0) {

@@ -73,3 +73,14 @@ export function measureProductionBundles(): Record<Platform, BundleReport> {
     rmSync(outputDirectory, { recursive: true });
   }
 }
+
+function formatMegabytes(byteCount: number): string {
+  return `${(byteCount / 1e6).toFixed(2)} MB`;
+}
+
+export function printBundleSizes(android: BundleReport): void {
+  console.log(`Android bytecode: ${formatMegabytes(android.bytecodeBytes)}`);
+  console.log(`Metro assets:     ${formatMegabytes(android.assetBytes)}`);
+  console.log(`Embedded fonts:   ${formatMegabytes(android.fontBytes)}`);
+  console.log(`Total:            ${formatMegabytes(android.totalBytes)}`);
+}
