@@ -110,6 +110,7 @@ export const TEXT_STYLES = {
   title: { fontFamily: title, fontSize: 32, lineHeight: 38, letterSpacing: -0.6 },
   titleSmall: { fontFamily: title, fontSize: 26, lineHeight: 32, letterSpacing: -0.4 },
   heading: { fontFamily: title, fontSize: 20, lineHeight: 26 },
+  headingSmall: { fontFamily: title, fontSize: 17, lineHeight: 22 },
   // A result mixes two sizes on one line, which a fixed line height would clip.
   result: { fontFamily: quantity, fontSize: 64 },
   resultWord: { fontFamily: title, fontSize: 26 },

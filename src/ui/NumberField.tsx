@@ -5,7 +5,7 @@ import { BORDER_WIDTHS, RADII, SPACING } from '../theme';
 import { AppText } from './AppText';
 import { AppTextInput } from './AppTextInput';
 import { FieldFocusContext } from './InputCard';
-import { createThemedStyles } from './themeContext';
+import { createThemedStyles, useTheme } from './themeContext';
 
 interface NumberFieldProps {
   label: string;
@@ -26,6 +26,7 @@ export function NumberField({
   ...inputProps
 }: NumberFieldProps): ReactElement {
   const styles = useStyles();
+  const { isCompact } = useTheme();
   const notifyCard = use(FieldFocusContext);
   const [isFocused, setIsFocused] = useState(false);
 
@@ -38,7 +39,7 @@ export function NumberField({
     <View style={[styles.field, isFocused && styles.focused, isInvalid && styles.invalid, style]}>
       <AppTextInput
         aria-label={label}
-        variant="quantityLarge"
+        variant={isCompact ? 'quantity' : 'quantityLarge'}
         inputMode="decimal"
         // On iOS this adds a Done bar to the number pad, which has no return key.
         returnKeyType="done"

@@ -5,6 +5,7 @@ import { RADII, SPACING } from '../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { SurfacePressable } from './SurfacePressable';
+import { useTheme } from './themeContext';
 
 interface OptionTileProps {
   title: string;
@@ -25,6 +26,7 @@ export function OptionTile({
   showsCheck = false,
   ...pressableProps
 }: OptionTileProps): ReactElement {
+  const { isCompact } = useTheme();
   return (
     <SurfacePressable
       role="radio"
@@ -39,7 +41,10 @@ export function OptionTile({
       {...pressableProps}
     >
       <View style={styles.titleRow}>
-        <AppText variant="heading" color={isSelected ? 'onAccent' : 'text'}>
+        <AppText
+          variant={isCompact ? 'headingSmall' : 'heading'}
+          color={isSelected ? 'onAccent' : 'text'}
+        >
           {title}
         </AppText>
         {showsCheck && isSelected && (

@@ -6,7 +6,7 @@ import { BORDER_WIDTHS, RADII, SPACING } from '../theme';
 import { AppTextInput } from './AppTextInput';
 import { FlatPressable } from './FlatPressable';
 import { Icon } from './Icon';
-import { createThemedStyles } from './themeContext';
+import { createThemedStyles, useIsLargeText } from './themeContext';
 
 const CLEAR_LABEL = t('search.clearField');
 
@@ -24,13 +24,14 @@ export function SearchField({
   testID,
 }: SearchFieldProps): ReactElement {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.field}>
       <Icon name="magnify" />
       <AppTextInput
         role="searchbox"
         aria-label={label}
-        placeholder={label}
+        placeholder={isLargeText ? t('search.shortPlaceholder') : label}
         variant="body"
         returnKeyType="search"
         value={value}

@@ -11,7 +11,7 @@ import { getListPosition } from './listStyles';
 import type { ListOption } from './OptionList';
 import { SheetFrame } from './SheetFrame';
 import { SHEET_TITLE_ID, useSheetControls } from './SheetHost';
-import { createThemedStyles } from './themeContext';
+import { createThemedStyles, useIsLargeText } from './themeContext';
 import { useScrollProps } from './useScrollProps';
 
 interface SheetProps {
@@ -21,9 +21,10 @@ interface SheetProps {
 
 function SheetTitle({ title }: { title: string }): ReactElement {
   const { closeSheet } = useSheetControls();
+  const isLargeText = useIsLargeText();
   return (
     <View style={useStyles().titleRow}>
-      <AppText id={SHEET_TITLE_ID} role="heading" variant="titleSmall">
+      <AppText id={SHEET_TITLE_ID} role="heading" variant={isLargeText ? 'heading' : 'titleSmall'}>
         {title}
       </AppText>
       <IconButton icon="close" label={t('common.close')} onPress={closeSheet} />

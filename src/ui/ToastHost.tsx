@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
@@ -33,10 +33,22 @@ const TOAST_CONFIG: ToastConfig = {
 
 export function ToastHost(): ReactElement {
   const { bottom } = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={bottom + BOTTOM_OFFSET} />;
+  const styles = useStyles();
+  return (
+    <View style={styles.overlay}>
+      <Toast
+        config={TOAST_CONFIG}
+        position="bottom"
+        bottomOffset={bottom + BOTTOM_OFFSET}
+        swipeable={false}
+      />
+    </View>
+  );
 }
 
 const useStyles = createThemedStyles(({ colors, gutter }) => ({
+  // Taps pass through a toast, and a hidden one rests below the screen.
+  overlay: { ...StyleSheet.absoluteFill, overflow: 'hidden', pointerEvents: 'none' },
   toast: {
     marginHorizontal: gutter,
     paddingHorizontal: SPACING.xl,

@@ -27,7 +27,7 @@ export function RecipeCard(): ReactElement {
         <IconBadge icon="clipboard-text-outline" fill="accent" color="onAccent" size={44} />
       )}
       <View style={styles.text}>
-        <AppText variant={isCompact ? 'bodyBold' : 'heading'} color="onPrimary">
+        <AppText variant={isCompact ? 'headingSmall' : 'heading'} color="onPrimary">
           {t('ingredientList.recipeTitle')}
         </AppText>
         <AppText variant="caption" color="onPrimary">

@@ -7,10 +7,12 @@ import { formatGasMark } from '../../i18n/formatOven';
 import { OVEN_UNITS, type OvenTemperature, type OvenUnit } from '../../lib/oven';
 import { SPACING } from '../../theme';
 import { AppText } from '../../ui/AppText';
-import { useTheme } from '../../ui/themeContext';
+import { useIsLargeText, useTheme } from '../../ui/themeContext';
 
 export function OvenEquivalents({ temperature }: { temperature: OvenTemperature }): ReactElement {
-  const { isCompact } = useTheme();
+  // "above 9" and three decimals do not fit one line at the large size.
+  const isCrowded = useTheme().isCompact || typeof temperature.gas !== 'number';
+  const isLargeText = useIsLargeText();
   const values: Record<OvenUnit, string> = {
     celsius: String(temperature.celsius),
     fahrenheit: String(temperature.fahrenheit),
@@ -22,11 +24,12 @@ export function OvenEquivalents({ temperature }: { temperature: OvenTemperature 
       {OVEN_UNITS.map((unit) => (
         <View
           key={unit}
+          style={isLargeText && styles.halfWidth}
           accessible
           role="group"
           aria-label={`${t(`oven.spokenUnits.${unit}`)}: ${spellFractions(values[unit])}`}
         >
-          <AppText variant={isCompact ? 'quantity' : 'quantityLarge'}>{values[unit]}</AppText>
+          <AppText variant={isCrowded ? 'quantity' : 'quantityLarge'}>{values[unit]}</AppText>
           <AppText variant="caption" color="textMuted">
             {t(unit === 'gas' ? 'oven.gasMark' : `oven.units.${unit}`)}
           </AppText>
@@ -37,6 +40,7 @@ export function OvenEquivalents({ temperature }: { temperature: OvenTemperature 
 }
 
 const styles = StyleSheet.create({
+  halfWidth: { width: '47%' },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
