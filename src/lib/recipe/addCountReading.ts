@@ -17,7 +17,10 @@ export function addCountReading({ tokens, startIndex, quantity }: LocatedAmount)
   if (term.unit !== null) {
     const isMixedNumber = /^[1-6] \d\/\d$/.test(getValue(tokens, startIndex));
     if (!isMixedNumber || !CONTAINER_WORDS.has(words[0] ?? '')) return quantity;
-    const readings = { smaller: Math.floor(value) * (value % 1), larger: value };
+    const total = Math.floor(value) * (value % 1);
+    // Yeast is sold in packets of ¼ oz.
+    const isYeastPacket = value % 1 === 0.25 && words.includes('yeast');
+    const readings = { smaller: total, larger: isYeastPacket ? total : value };
     return { ...quantity, minimum: [{ ...term, readings }] };
   }
 

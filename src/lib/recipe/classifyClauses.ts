@@ -113,16 +113,16 @@ export function classifyClauses(clauses: readonly Clause[]): ClassifiedClause[] 
     const { before, quantity, bracketGroup } = clause;
     if (endedGroups.has(0) || endedGroups.has(bracketGroup)) {
       const role = quantity || hasOtherCount(clause) ? 'extra' : 'description';
-      return { ...clause, role, description: [], isBeforeName };
+      return { role, description: [], isBeforeName, ...clause };
     }
 
     const role = getRole(clause, clauses.slice(index + 1), isBeforeName);
     const description = getDescription(clause, role, isBeforeName);
     const classifiedClause = {
-      ...clause,
       role,
       description,
       isBeforeName: isBeforeName && !before.some(isNameWord),
+      ...clause,
     };
 
     const introducesOther =

@@ -46,6 +46,9 @@ describe('units', () => {
     ['2 lbs. honey', 907],
     ['½ stick butter', 57],
     ['2 level tbsp water', 30],
+    ['3 x 15ml tablespoons water', 45],
+    ['10 fl oz (275 ml) water', 275],
+    ['2 ¼-oz. envelopes dry yeast', 14],
   ]);
 
   test('the cup standard sets the size of a cup', () => {

@@ -26,6 +26,13 @@ test.each([
   ['cornflour mixed with a little water', 'cornflour'],
   ['milk, heated until warm', 'milk'],
   ['salt, or to taste', 'salt-table'],
+  ['milk, whole is best', 'milk'],
+  ['fridge-cold cultured butter', 'butter'],
+  ['finely ground sea salt', 'salt-table'],
+  ['salt (depending on the stock)', 'salt-table'],
+  ['unseasoned bread crumbs', 'breadcrumbs-dried'],
+  ['instant oatmeal', 'oats-rolled'],
+  ['uncooked macaroni, cooked and drained', 'pasta-macaroni'],
 ])('"%s" is %s', (name, ingredientId) => {
   expect(convertLine(`1 cup ${name}`).ingredientId).toBe(ingredientId);
 });
@@ -49,6 +56,15 @@ test.each([
   ['milk or dark chocolate chips', 'chocolate-chips'],
   ['skim or 2% milk', 'milk'],
   ['honey or other sweetener', 'honey'],
+  ['water or low-sodium chicken broth', 'water'],
+  ['chicken or vegetable stock or water', 'water'],
+  ['milk or vegetable stock', 'milk'],
+  ['milk, rice milk or soy milk', 'milk'],
+  ['avocado or olive oil', 'oil-olive'],
+  ['whole milk or unsweetened almond milk', 'milk'],
+  ['vanilla or almond extract', 'vanilla-extract'],
+  ['shredded cheddar or Monterey Jack', 'cheese-cheddar'],
+  ['vegetable, canola, or other neutral oil', 'oil-vegetable'],
 ])('the alternatives "%s" convert as %s', (name, ingredientId) => {
   expect(convertLine(`1 cup ${name}`).ingredientId).toBe(ingredientId);
 });
@@ -74,6 +90,11 @@ test.each([
   'ginger, grated',
   'almonds, ground',
   'margarine',
+  'chicken or vegetable stock',
+  'walnut or hazelnut oil',
+  'oats (steel cut)',
+  'plain or vanilla soy milk',
+  'pink salt',
   'each salt and sugar',
   'constructor',
 ])('"%s" is an unknown ingredient', (name) => {

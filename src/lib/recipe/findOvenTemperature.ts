@@ -2,6 +2,13 @@ import { OVEN_CHART } from '../../data/ovenChart';
 import { normalizeNumerals } from '../normalizeNumerals';
 import { convertOvenTemperature, type GasMark, type OvenTemperature } from '../oven';
 import { parseAmount } from '../parseAmount';
+import {
+  ADJUSTMENT_WORDS,
+  MISLEADING_PHRASES,
+  NON_OVEN_WORDS,
+  OVEN_SETTING_WORDS,
+  OVEN_WORDS,
+} from './tables/ovenWords';
 import type { LineDetails, TemperatureLine } from './types';
 
 interface Figure {
@@ -12,23 +19,59 @@ interface Figure {
 
 /** Only the start of a longer line is searched, which bounds the time that one line takes. */
 const MAXIMUM_SEARCH_LENGTH = 2000;
+/** The number of characters before a figure that are searched for its subject. */
+const CONTEXT_LENGTH = 100;
+/** A fan setting is at most this many degrees, in either scale, below the conventional one. */
+const MAXIMUM_FAN_OFFSET = 50;
 
 // The patterns apply to normalized, lower-case text, in which º is "o" and ˚ is U+030A.
 const SENTENCE_END = /[.!?] (?![cf]\b)/;
-const OVEN_CONTEXT = /\b(?:ovens?|pre-?heat(?:ed)?|bak(?:e|ed|ing)|roast(?:ing)?|gas|fan)\b/;
-const FALSE_OVEN_CONTEXT =
-  /dutch oven|baking (?:soda|powder|paper|parchment|sheet|tray|dish|pan|tin)/g;
+const MISLEADING_PHRASE = new RegExp(MISLEADING_PHRASES.join('|'), 'g');
 /** A number or range, an optional degree sign or word, and the scale. */
 const DEGREES =
   /(?:^|[^\d.,]|[.,](?=\d{3}))(\d{2,3})(?:\.\d)?(?:°? ?(?:-|to) ?\d{2,3})?[ °o*\u030a-]{0,3}(?:deg(?:rees?|\.)? ?)?(c(?:elsius|elcius|entigrade)?|f(?:ahrenheit)?|fan)\b/g;
+/** Captures the first number of "200/180C", which is the conventional one. */
+const NUMBER_BEFORE = /(\d{3}) ?\/ ?$/;
 const GAS_MARK = /\b(?:gas(?: mark| mk\.?)?|regulo):? ?(\d(?:\/\d)?)(?!\d)/g;
 const FAN_BEFORE = /(?:fan|convection)(?:[ :-]+(?:oven|assisted|forced|to|at))*[ :]*$/;
 /** Captures the number to which "fan" belongs instead, if any: "180C (fan 160C)". */
 const FAN_AFTER =
-  /^[ (]*(?:(?:for|in|with|if using) )?(?:a )?(?:fan|convection)(?:[ :-]+(?:oven|assisted|forced))*[ :]*(\d{2,3})?/;
-/** Precedes the temperature of food, or a difference of temperatures. */
-const FOOD_TEMPERATURE_BEFORE =
-  /(?:thermometer|internal|regist|\breads?\b|cent(?:er|re)|\bcool|\boil\b|syrup|water|milk|\buntil\b)(?!.*\b(?:oven|bake|roast|preheat)\b)|\bby $/;
+  /^[ (]*(?:(?:for|in|with|if using) )?(?:a )?(?:fan|convection)(?:[ :,-]+(?:oven|assisted|forced|reduce to))*[ :,]*(\d{2,3})?/;
+
+function listWords(text: string): string[] {
+  return (
+    text
+      .replace(MISLEADING_PHRASE, ' ')
+      .replaceAll('pre-heat', 'preheat')
+      .match(/[a-z]+/g) ?? []
+  );
+}
+
+function isAboutOven(sentence: string): boolean {
+  return listWords(sentence).some((word) => OVEN_WORDS.has(word) || OVEN_SETTING_WORDS.has(word));
+}
+
+/**
+ * Whether the figure between textBefore and textAfter sets the oven, unlike "until it reads 190F"
+ * and "lower it by 20C". The nearest word that names a subject decides.
+ */
+function isOvenSetting(textBefore: string, textAfter: string): boolean {
+  if (textBefore.endsWith(' by ')) return false;
+  if (textAfter.startsWith(' oven')) return true;
+
+  const words = listWords(textBefore);
+  const ovenIndex = words.findLastIndex(
+    (word) => OVEN_WORDS.has(word) || ADJUSTMENT_WORDS.has(word),
+  );
+  // In "when the oven reaches 200C", the subject of the verb is the oven.
+  const startIndex = words[ovenIndex] === 'oven' ? ovenIndex + 2 : ovenIndex + 1;
+  return !words.slice(startIndex).some((word) => NON_OVEN_WORDS.has(word));
+}
+
+/** Whether lowerDegrees can be the fan equivalent of degrees. */
+function isFanEquivalent(lowerDegrees: number, degrees: number): boolean {
+  return lowerDegrees < degrees && degrees - lowerDegrees <= MAXIMUM_FAN_OFFSET;
+}
 
 function convertDegrees(
   degrees: number,
@@ -46,21 +89,25 @@ function listDegreeFigures(sentence: string): Figure[] {
     const index = match.index + text.indexOf(digits);
     const endIndex = match.index + text.length;
     const degrees = Number(digits);
+    const textBefore = sentence.slice(Math.max(0, index - CONTEXT_LENGTH), index);
+    const textAfter = sentence.slice(endIndex);
 
-    const fanAfter = FAN_AFTER.exec(sentence.slice(endIndex));
-    const isFanAfter = fanAfter !== null && !(Number(fanAfter[1]) < degrees);
+    const fanAfter = FAN_AFTER.exec(textAfter);
+    const isFanAfter = fanAfter !== null && !isFanEquivalent(Number(fanAfter[1]), degrees);
     const isFan =
-      scale === 'fan' || isFanAfter || FAN_BEFORE.test(sentence.slice(previousEndIndex, index));
+      scale === 'fan' ||
+      isFanAfter ||
+      FAN_BEFORE.test(sentence.slice(previousEndIndex, index)) ||
+      isFanEquivalent(degrees, Number(NUMBER_BEFORE.exec(textBefore)?.[1]));
     previousEndIndex = endIndex + (isFanAfter ? fanAfter[0].length : 0);
 
-    const isFoodTemperature = FOOD_TEMPERATURE_BEFORE.test(
-      sentence.slice(Math.max(0, index - 100), index),
-    );
     const isFahrenheit = scale !== 'fan' && scale.startsWith('f');
     return {
       index,
       isFan,
-      temperature: isFoodTemperature ? null : convertDegrees(degrees, isFahrenheit, isFan),
+      temperature: isOvenSetting(textBefore, textAfter)
+        ? convertDegrees(degrees, isFahrenheit, isFan)
+        : null,
     };
   });
 }
@@ -89,7 +136,7 @@ export function findOvenTemperature(line: string): LineDetails<TemperatureLine> 
   const figures = normalizeNumerals(line.slice(0, MAXIMUM_SEARCH_LENGTH))
     .toLowerCase()
     .split(SENTENCE_END)
-    .filter((sentence) => OVEN_CONTEXT.test(sentence.replace(FALSE_OVEN_CONTEXT, '')))
+    .filter(isAboutOven)
     .map((sentence) =>
       [...listDegreeFigures(sentence), ...listGasFigures(sentence)]
         .filter((figure) => figure.temperature !== null)

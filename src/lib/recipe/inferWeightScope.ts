@@ -48,8 +48,11 @@ export function inferWeightScope(clauses: readonly ClassifiedClause[]): WeightSc
   if (size.bracketGroup === 0 && !size.followsComma) return 'each';
   if (words.some((word) => word === 'egg' || word === 'yolk') && !words.some(isItemWord))
     return 'total';
+  if (hasSingularUnit(size)) return 'each';
   const isApproximate = size.before.length > 0;
-  return hasSingularUnit(size) || (words.some(isItemWord) && !isApproximate) ? 'each' : null;
+  // "2 (500 ml) cups chicken stock" counts cups, not chickens.
+  const countsItems = words[0] !== 'cup' && words.some(isItemWord);
+  return countsItems && !isApproximate ? 'each' : null;
 }
 
 /**

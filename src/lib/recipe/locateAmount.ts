@@ -1,3 +1,4 @@
+import { countsIngredient } from './countsIngredient';
 import { matchName } from './matchName';
 import { parseQuantity, type ParsedQuantity } from './parseQuantity';
 import { NEUTRAL_DESCRIPTORS } from './tables/descriptors';
@@ -6,14 +7,13 @@ import {
   EXTRACT_WORDS,
   LEADING_WORDS,
   METADATA_WORDS,
-  NON_COUNT_WORDS,
   NOT_LEVEL_WORDS,
   SENTENCE_WORDS,
   STEP_START_WORDS,
   UNIT_MODIFIER_WORDS,
   UNIT_SIZE_WORDS,
 } from './tables/lineWords';
-import { getValue, listStems, skipTokens, stemWord, type Token, tokenize } from './tokenize';
+import { getValue, listStems, stemWord, type Token, tokenize } from './tokenize';
 import { isCount } from './writtenQuantity';
 
 /** The tokens of an ingredient line, reordered so that the name follows the amount. */
@@ -52,41 +52,6 @@ function removeListMarker(tokens: Token[]): Token[] {
   const isNumbered =
     /^\d{1,2}$/.test(getValue(content, 0)) && ['.', ')', ':'].includes(getValue(content, 1));
   return isNumbered ? content.slice(2) : content;
-}
-
-/** Whether the words from startIndex read like "Cream the butter", unlike "corn on the cob". */
-function hasSentenceStart(tokens: readonly Token[], startIndex: number): boolean {
-  const words = tokens.slice(startIndex, startIndex + 3).map((token) => token.value);
-  const isNounPhrase = [',', '(', 'on', 'in', 'from', 'for'].includes(words[1] ?? '');
-  return !isNounPhrase && words.some((word) => SENTENCE_WORDS.has(word));
-}
-
-/** Whether the number that ends at endIndex counts an ingredient, unlike "12 minutes". */
-function countsIngredient(tokens: readonly Token[], endIndex: number): boolean {
-  const nextToken = tokens[endIndex];
-  const isJoined = nextToken?.hasSpaceBefore === false;
-  // "5-spice", "9-inch"
-  if (isJoined && nextToken.value === '-' && tokens[endIndex + 1]?.type === 'word') return false;
-
-  // Skips the second dimension of "9 x 13 inch".
-  const hasDimension =
-    ['x', '×', 'by'].includes(getValue(tokens, endIndex)) &&
-    tokens[endIndex + 1]?.type === 'number';
-  const wordIndex = skipTokens(
-    tokens,
-    hasDimension ? endIndex + 2 : endIndex,
-    (value) => value === '-',
-  );
-  const word = getValue(tokens, wordIndex);
-  const isSizedItem = hasDimension && Number(getValue(tokens, endIndex - 1)) <= 4;
-  if (NON_COUNT_WORDS.has(word) || NON_COUNT_WORDS.has(stemWord(word))) return isSizedItem;
-
-  const isSentence =
-    STEP_START_WORDS.has(word) || word === 'and' || hasSentenceStart(tokens, wordIndex);
-  return (
-    !isSentence &&
-    tokens.slice(endIndex).some((token) => token.type === 'word' && token.value !== 'x')
-  );
 }
 
 /** Finds an amount that only qualifiers such as "about" or "a scant" precede. */

@@ -1,11 +1,6 @@
 import { isNeutralWord, matchName, type NameMatch } from './matchName';
 import { NOTE_FILLER_WORDS, REMARK_START_WORDS } from './tables/descriptors';
-import {
-  ATTRIBUTE_NAMES,
-  GENERIC_NAMES,
-  PRODUCT_NOUNS,
-  SUBSTITUTE_IDS,
-} from './tables/ingredientNames';
+import { ATTRIBUTE_RULES, GENERIC_NAMES, SUBSTITUTE_ENDINGS } from './tables/ingredientNames';
 import { CONTAINER_WORDS } from './tables/lineWords';
 
 /** One of the ingredients that a line offers; null when it is unknown. */
@@ -24,10 +19,13 @@ function splitAtOr(words: readonly string[]): string[][] {
 }
 
 function matchSubstitute(words: readonly string[]): Alternative {
-  const name = words.filter((word) => !isNeutralWord(word) && word !== 'melted').join(' ');
-  const ingredientId = SUBSTITUTE_IDS.get(name);
-  return ingredientId
-    ? { ingredientIds: [ingredientId], isAmbiguous: false, isSubstitute: true }
+  if (isRemark(words)) return null;
+  const name = ` ${words.filter((word) => !isNeutralWord(word) && word !== 'melted').join(' ')}`;
+  const ingredientIds = Object.entries(SUBSTITUTE_ENDINGS)
+    .filter(([, endings]) => endings.some((ending) => name.endsWith(` ${ending}`)))
+    .map(([ingredientId]) => ingredientId);
+  return ingredientIds.length > 0
+    ? { ingredientIds, isAmbiguous: false, isSubstitute: true }
     : null;
 }
 
@@ -50,8 +48,7 @@ function isAttribute(words: readonly string[], fullName: readonly string[]): boo
   return (
     fullName.length > 1 &&
     lastWord !== noun &&
-    ATTRIBUTE_NAMES.has(lastWord) &&
-    PRODUCT_NOUNS.has(noun)
+    ATTRIBUTE_RULES.some(({ names, nouns }) => names.has(lastWord) && nouns.has(noun))
   );
 }
 
@@ -77,14 +74,15 @@ function matchEarlierAlternative(
   words: readonly string[],
   fullName: readonly string[],
 ): Alternative {
-  const ownMatch = isAttribute(words, fullName) ? null : matchName(words);
+  // In "plain or vanilla soy milk", both alternatives are soy milk.
+  const isVariety = words.every(isNeutralWord) && matchName(fullName) === null;
+  const substitute = isVariety ? matchSubstitute(fullName) : null;
+  if (substitute) return substitute;
 
-  return (
-    ownMatch ??
-    matchSubstitute(words) ??
-    matchWithSharedEnding(words, fullName) ??
-    matchName([...words, ...fullName])
-  );
+  const sharedMatch = matchWithSharedEnding(words, fullName) ?? matchName([...words, ...fullName]);
+  return isAttribute(words, fullName)
+    ? (sharedMatch ?? matchSubstitute([...words, ...fullName.slice(-1)]))
+    : (matchName(words) ?? matchSubstitute(words) ?? sharedMatch);
 }
 
 /**
@@ -115,8 +113,10 @@ export function matchAlternatives(nameWords: readonly string[]): Alternative[] {
   return parts.flatMap((part, index) => {
     const laterParts = parts.slice(index + 1);
     const fullName =
-      laterParts.find((words) => words.length > 1 && PRODUCT_NOUNS.has(words.at(-1) ?? '')) ??
-      laterParts.at(-1);
+      laterParts.find(
+        (words) =>
+          words.length > 1 && ATTRIBUTE_RULES.some(({ nouns }) => nouns.has(words.at(-1) ?? '')),
+      ) ?? laterParts.at(-1);
     if (fullName) return [matchEarlierAlternative(part, fullName)];
     const match = matchLastAlternative(part, firstPart);
     return match === null && isRemark(part) ? [] : [match];
@@ -149,10 +149,13 @@ export function applyNote(
       isNarrowing = false;
       return [null];
     }
-    const match =
+    const match: Alternative =
       matchName(part) ?? matchWithSharedEnding(part, ['', ...nameWords]) ?? matchSubstitute(part);
-    if (match === null || !match.ingredientIds.every((id) => currentIds.includes(id)))
-      isNarrowing = false;
+    const isAmongCurrent =
+      match !== null &&
+      !match.isSubstitute &&
+      match.ingredientIds.every((id) => currentIds.includes(id));
+    if (!isAmongCurrent) isNarrowing = false;
     if (match) return [match];
     const mayBeVariety = isGeneric && part.length <= MAXIMUM_VARIETY_WORD_COUNT;
     return (addsAlternatives || mayBeVariety) && !isRemark(part) ? [null] : [];

@@ -4,7 +4,7 @@ import type { ClassifiedClause } from './classifyClauses';
 import { type Alternative, applyNote, matchAlternatives } from './matchAlternatives';
 import { hasRuleWord, isNeutralWord } from './matchName';
 import { removeBrands } from './removeBrands';
-import { LIST_ADJECTIVES } from './tables/descriptors';
+import { LIST_ADJECTIVES, UNCOOKED_WORDS } from './tables/descriptors';
 import { KOSHER_SALT_IDS } from './tables/ingredientNames';
 import { REMARK_WORDS } from './tables/lineWords';
 import { listStems } from './tokenize';
@@ -32,7 +32,12 @@ function isKnownName(words: readonly string[]): boolean {
 function joinName(nameWords: readonly string[], words: readonly string[]): string[] | null {
   if (nameWords.every((word) => isNeutralWord(word) || LIST_ADJECTIVES.has(word)))
     return [...nameWords, ...words];
-  if (words[0] === 'or' || isKnownName(nameWords) || !isKnownName(words)) return null;
+  if (isKnownName(nameWords) || !isKnownName(words)) return null;
+  if (words[0] === 'or') {
+    // "canola, or other neutral oil" continues the name; "mirin, or sugar" does not.
+    const joinedWords = [...nameWords, ...words];
+    return matchAlternatives(joinedWords)[0] ? joinedWords : null;
+  }
   // "corn, peanut or vegetable oil" is a list; "all-purpose, unbleached flour" is one name.
   return words.includes('or') ? [...nameWords, 'or', ...words] : [...nameWords, ...words];
 }
@@ -67,9 +72,10 @@ function hasPreparationConflict(
   const noteWords = notes.flat();
   const isPreparedFirst = /then measure|before measur/.test(noteWords.join(' '));
   const measuredWords = isPreparedFirst ? [...nameWords, ...noteWords] : nameWords;
+  const isMeasuredUncooked = nameWords.some((word) => UNCOOKED_WORDS.has(word));
   return (
     hasRuleWord(ingredientId, 'conflictsInName', measuredWords) ||
-    hasRuleWord(ingredientId, 'conflictsInNote', noteWords) ||
+    (!isMeasuredUncooked && hasRuleWord(ingredientId, 'conflictsInNote', noteWords)) ||
     hasRuleWord(ingredientId, 'conflicts', [...nameWords, ...noteWords])
   );
 }

@@ -7,7 +7,7 @@ import { markFluidOunces } from './markFluidOunces';
 import { type IngredientMatch, matchIngredient } from './matchIngredient';
 import { splitClauses } from './splitClauses';
 import { EQUIPMENT_WORDS, NOT_LEVEL_WORDS, UNIT_SIZE_WORDS } from './tables/lineWords';
-import { getValue, joinTokens, listStems, type Token, tokenize } from './tokenize';
+import { getValue, joinTokens, listStems, type Token } from './tokenize';
 import type { WeightScope } from './types';
 import { isCount, listTerms, type WrittenQuantity } from './writtenQuantity';
 
@@ -27,8 +27,6 @@ export interface IngredientLine {
   hasExtraAmount: boolean;
 }
 
-/** A longer line is prose. The limit also bounds the time that one line takes. */
-const MAXIMUM_LINE_LENGTH = 400;
 const EMPTY_BRACKETS = / ?[([][ ,;/]*[)\]]/g;
 const PUNCTUATION_AFTER_BRACKET = /\([ ,;/]+/g;
 const DANGLING_PUNCTUATION = /^(?:[ ,;:/)\]|=-]|of )+|[ ,;:/|=-]+$|[,;] ?(?=[,;)])| (?=[,)])/gi;
@@ -92,8 +90,8 @@ function hasTrailingFactor(tokens: readonly Token[]): boolean {
 }
 
 /** Parses a line that gives an amount of an ingredient. Returns null for any other line. */
-export function parseIngredientLine(text: string): IngredientLine | null {
-  const located = text.length <= MAXIMUM_LINE_LENGTH ? locateAmount(tokenize(text)) : null;
+export function parseIngredientLine(lineTokens: Token[]): IngredientLine | null {
+  const located = locateAmount(lineTokens);
   if (located === null) return null;
 
   const { tokens, startIndex } = located;

@@ -44,6 +44,17 @@ function isFalseUnit(tokens: readonly Token[], unitIndex: number): boolean {
   return FALSE_UNITS.includes(phrase) && getValue(tokens, nextIndex + 1) !== 'flour';
 }
 
+/** Skips the name of the measure that a size in millilitres describes: "15ml tablespoons". */
+function skipMeasureName(
+  tokens: readonly Token[],
+  index: number,
+  { size }: UnitDefinition,
+): number {
+  if (size.unit !== 'ml') return index;
+  const nextUnit = findUnitDefinition(getValue(tokens, index))?.size.unit;
+  return nextUnit === 'tbsp' || nextUnit === 'tsp' || nextUnit === 'cup' ? index + 1 : index;
+}
+
 function resolveCapitalSpoon(tokens: readonly Token[]): UnitDefinition {
   return tokens.some(({ text }) => text !== text.toUpperCase()) ? TABLESPOON : CAPITAL_SPOON;
 }
@@ -63,10 +74,12 @@ export function parseUnit(tokens: readonly Token[], startIndex: number): ParsedU
 
   const definition = findUnitDefinition(prefix + getValue(tokens, lastIndex));
   if (definition === undefined || isFalseUnit(tokens, lastIndex)) return null;
+
+  const endIndex = skipMeasureName(tokens, lastIndex + 1, definition);
   return {
     definition: tokens[lastIndex]?.text === 'T' ? resolveCapitalSpoon(tokens) : definition,
     text: joinTokens(tokens.slice(firstIndex, lastIndex + 1)),
     modifiers: tokens.slice(firstIndex, nameIndex).map((token) => token.value),
-    endIndex: getValue(tokens, lastIndex + 1) === '.' ? lastIndex + 2 : lastIndex + 1,
+    endIndex: getValue(tokens, endIndex) === '.' ? endIndex + 1 : endIndex,
   };
 }

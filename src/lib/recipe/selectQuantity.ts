@@ -58,7 +58,13 @@ function combineContradictoryWeights(
 /** Selects the measure from which the weight is calculated, or undefined for a plain count. */
 export function selectQuantity(line: IngredientLine): WrittenQuantity | undefined {
   const matchedId = getMatchedId(line);
-  const isUsable = (unit: Unit): boolean => unit !== 'stick' || matchedId === 'butter';
+  // Millilitres settle whether the fluid ounces of "10 fl oz (275 ml)" are US or UK ones.
+  const hasMillilitres = line.quantities.some(
+    (quantity) =>
+      isInUnits(quantity, 'ml') && !hasAmbiguousNumber(quantity) && !findUnitReadings(quantity),
+  );
+  const isUsable = (unit: Unit): boolean =>
+    (unit !== 'stick' || matchedId === 'butter') && (unit !== 'floz' || !hasMillilitres);
   const [best, second] = line.quantities
     .filter((quantity) => hasOnlyUnits(quantity, isUsable))
     .sort((left, right) => rankQuantity(left) - rankQuantity(right));

@@ -40,6 +40,10 @@ export function tokenize(line: string): Token[] {
   });
 }
 
+export function isPercentage(word: string): boolean {
+  return (word.endsWith('%') || word.endsWith('cent')) && PERCENTAGE.test(word);
+}
+
 export function joinTokens(tokens: readonly Token[]): string {
   return tokens
     .map((token) => (token.hasSpaceBefore ? ` ${token.text}` : token.text))
@@ -65,12 +69,14 @@ export function skipTokens(
 
 /** Removes a final "s", so that singular and plural compare equal. */
 export function stemWord(word: string): string {
-  return word.length > 2 && /[^su]s$/.test(word) ? word.slice(0, -1) : word;
+  const isPlural =
+    word.length > 2 && word.endsWith('s') && !word.endsWith('ss') && !word.endsWith('us');
+  return isPlural ? word.slice(0, -1) : word;
 }
 
 /** Returns the stemmed words and numbers of tokens, without percentages. A slash becomes "or". */
 export function listStems(tokens: readonly Token[]): string[] {
   return tokens
-    .filter(({ type, value }) => (type !== 'symbol' || value === '/') && !PERCENTAGE.test(value))
+    .filter(({ type, value }) => (type !== 'symbol' || value === '/') && !isPercentage(value))
     .map(({ value }) => (value === '/' ? 'or' : stemWord(value)));
 }

@@ -12,4 +12,5 @@ export const BRAND_NAMES = [
   'Bertolli, Filippo Berio, Wesson, Mazola, Spectrum, Goya, Planters, Fisher, Sun-Maid',
   "McCormick, Spice Islands, Fleischmann's, Red Star, SAF, Clabber Girl, Rumford, Arm & Hammer",
   'Safeway Select, Market Pantry, Archer Farms, Great Value, Kirkland, Tesco, Waitrose, Coles',
+  "Woolworths, Sainsbury's, Asda, Trader Joe's, Stonemill",
 ].flatMap((names) => names.split(', '));

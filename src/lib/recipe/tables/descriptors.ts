@@ -8,9 +8,9 @@ export const NEUTRAL_DESCRIPTORS = createWordSet(
   'good best high top quality premium favorite favourite other another any your choice more extra',
   'additional optional divided needed taste very well slightly lightly firmly tightly finely',
   'coarsely roughly thinly freshly level leveled levelled spooned unsifted weight',
-  'cold cool cooled chilled warm warmed lukewarm tepid hot room temperature temp softened',
+  'cold cool cooled chilled warm warmed lukewarm tepid hot room fridge temperature temp softened',
   'just excellent highest possible basic pasteurized pasteurised mixed dissolved blended slaked tossed',
-  'small medium large store bought homemade free range style brand',
+  'small medium large store bought homemade free range style brand traditional classic',
 );
 
 interface DescriptorRule {
@@ -42,15 +42,24 @@ export const DESCRIPTOR_RULES: readonly DescriptorRule[] = [
     ids: 'sugar-granulated sugar-caster',
     allowed: 'cane white golden fine unrefined granulated sifted',
   },
-  { ids: 'sugar-icing', allowed: 'white', conflictsInName: 'sifted sieved', conflicts: 'packed' },
+  { ids: 'sugar-caster', allowed: 'raw' },
+  {
+    ids: 'sugar-icing',
+    allowed: 'white soft',
+    conflictsInName: 'sifted sieved',
+    conflicts: 'packed',
+  },
   {
     ids: 'sugar-brown',
     allowed: 'golden cane unrefined sifted',
     conflicts: 'loosely loose lightly unpacked',
   },
   { ids: 'sugar-demerara', allowed: 'cane' },
-  { ids: 'honey', allowed: 'raw mild local clover wildflower acacia orange blossom light dark' },
-  { ids: 'treacle-black', allowed: 'unsulphured unsulfured mild light' },
+  {
+    ids: 'honey',
+    allowed: 'set raw mild local clover wildflower acacia orange blossom light dark',
+  },
+  { ids: 'treacle-black', allowed: 'unsulphured unsulfured mild light robust' },
   { ids: 'syrup-maple syrup-corn', allowed: 'dark amber white grade b' },
   {
     ids: 'chocolate-chips',
@@ -67,7 +76,7 @@ export const DESCRIPTOR_RULES: readonly DescriptorRule[] = [
     exclusions: 'powder powdered dry dried evaporated malted',
   },
   { ids: 'buttermilk', allowed: 'shaken' },
-  { ids: 'yoghurt', allowed: 'milk thick unsweetened unflavored live strained' },
+  { ids: 'yoghurt', allowed: 'milk thick unsweetened unflavored live bio probiotic strained' },
   {
     ids: 'cream',
     allowed: 'fresh sweet thick full fat',
@@ -85,12 +94,14 @@ export const DESCRIPTOR_RULES: readonly DescriptorRule[] = [
   { ids: 'egg-yolk', allowed: 'beaten' },
   {
     ids: 'butter',
-    allowed: 'sweet ice soft firm frozen european french irish cubed diced',
+    allowed:
+      'sweet ice soft firm frozen european french irish american cultured grass fed cubed diced',
     conflictsInName: 'whipped grated',
   },
   {
     ids: 'oil-vegetable',
-    allowed: 'vegetable light mild flavorless flavourless flavored flavoured tasting seed frying',
+    allowed:
+      'vegetable light mild flavorless flavourless flavored flavoured tasting seed frying virgin',
   },
   { ids: 'oil-olive', allowed: 'light mild fruity flavored flavoured italian spanish greek' },
   { ids: 'oil-', allowed: 'crisco pressed expeller refined unrefined' },
@@ -102,7 +113,7 @@ export const DESCRIPTOR_RULES: readonly DescriptorRule[] = [
     allowed: 'uncooked raw dry dried',
     conflictsInNote: 'cooked steamed boiled leftover',
   },
-  { ids: 'oats-', allowed: 'whole jumbo instant cook gluten' },
+  { ids: 'oats-', allowed: 'whole jumbo instant cook gluten', exclusions: 'steel pinhead groat' },
   { ids: 'rice- quinoa', allowed: 'rinsed' },
   { ids: 'rice-', exclusions: 'medium small short puffed flaked' },
   { ids: 'couscous', allowed: 'instant', exclusions: 'pearl pearled israeli large giant' },
@@ -125,13 +136,13 @@ export const DESCRIPTOR_RULES: readonly DescriptorRule[] = [
     conflicts: 'packed',
     exclusions: 'fresh',
   },
-  { ids: 'dates', allowed: 'medjool stoned soft diced', conflicts: 'whole packed' },
+  { ids: 'dates', allowed: 'fresh medjool stoned soft diced', conflicts: 'whole packed' },
   { ids: 'seeds-', allowed: 'hulled unhulled' },
   { ids: 'peanut-butter', allowed: 'chunky unsweetened salted unsalted' },
   { ids: 'baking-powder bicarbonate-of-soda', allowed: 'aluminum gluten sifted' },
   {
     ids: 'yeast-',
-    allowed: 'dry dried active acting rise rising granulated granular',
+    allowed: 'dry dried active acting rise rising granulated granular gold red platinum',
     exclusions: 'fresh',
   },
   { ids: 'salt-table', allowed: 'grain grained ground morton' },
@@ -152,9 +163,12 @@ export const DESCRIPTOR_RULES: readonly DescriptorRule[] = [
   },
 ];
 
+/** Words that show that a grain is measured before it is cooked: "uncooked rice, boiled". */
+export const UNCOOKED_WORDS = createWordSet('uncooked raw dry dried');
+
 /** Words of a note that are not part of a name: "I use Morton", "such as canola". */
 export const NOTE_FILLER_WORDS = createWordSet(
-  'such as like preferably preferred ideally eg e g i we use used prefer recommend either',
+  'such as like preferably preferred ideally eg e g i we use used prefer recommend either is are work',
 );
 
 /** First words of a note that names no ingredient: "see tip", "or less". */

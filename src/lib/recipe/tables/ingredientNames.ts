@@ -22,13 +22,20 @@ export const EXTRA_NAMES: Record<string, readonly string[]> = {
     'grape seed oil',
     'salad oil',
   ],
-  'oats-rolled': ['oats', 'old-fashioned oatmeal', 'quick oatmeal'],
+  'oats-rolled': [
+    'oats',
+    'old-fashioned oatmeal',
+    'quick oatmeal',
+    'instant oatmeal',
+    'rolled oatmeal',
+  ],
   'rice-long-grain': ['rice'],
+  'breadcrumbs-dried': ['unseasoned breadcrumbs', 'unseasoned bread crumbs'],
   raisins: ['sultana raisins'],
-  'bicarbonate-of-soda': ['bicarbonate soda'],
+  'bicarbonate-of-soda': ['bicarbonate soda', 'bi-carb'],
   'yeast-active-dry': ['yeast'],
   'cinnamon-ground': ['cinammon', 'cinamon'],
-  'salt-table': ['salt'],
+  'salt-table': ['salt', 'pouring salt', 'finely ground sea salt'],
   'salt-kosher-diamond-crystal': ['Diamond Crystal'],
   'salt-flaky': ['flaky salt', 'salt flakes'],
 };
@@ -51,27 +58,44 @@ export const AMBIGUOUS_NAMES: Record<string, readonly string[]> = {
 /** Words that name a class of ingredients, which a note can narrow: "flour (chickpea)". */
 export const GENERIC_NAMES = createWordSet('flour sugar salt milk cream rice butter');
 
-/** Names that also qualify one of PRODUCT_NOUNS: "walnut or hazelnut oil". */
-export const ATTRIBUTE_NAMES = createWordSet(
-  'walnut pecan oat rice vanilla currant milk cinnamon ginger',
-);
-export const PRODUCT_NOUNS = createWordSet(
-  'oil vinegar wine extract yogurt yoghurt milk jelly flour meal chip chocolate noodle',
-);
+/** Names that can qualify a later noun instead of standing alone: "walnut or hazelnut oil". */
+export const ATTRIBUTE_RULES = [
+  {
+    names: createWordSet('walnut pecan oat rice vanilla currant milk cinnamon ginger'),
+    nouns: createWordSet(
+      'oil vinegar wine extract yogurt yoghurt milk jelly flour meal chip chocolate noodle',
+    ),
+  },
+  { names: createWordSet('almond avocado hazelnut sesame soy'), nouns: createWordSet('oil milk') },
+  {
+    names: createWordSet('beef chicken fish lamb veal vegetable'),
+    nouns: createWordSet('stock broth'),
+  },
+];
 
-/** Ingredients without an entry that weigh the same as one. They count only as alternatives. */
-export const SUBSTITUTE_IDS: ReadonlyMap<string, string> = new Map([
-  ['margarine', 'butter'],
-  ['lard', 'shortening'],
-  ['half half', 'cream'],
-]);
+/**
+ * Endings of names without an entry, by the id of an entry that weighs the same to within about
+ * 5%. They count only as alternatives: "water or chicken stock".
+ */
+export const SUBSTITUTE_ENDINGS: Record<string, readonly string[]> = {
+  butter: ['margarine', 'vegan butter'],
+  shortening: ['lard'],
+  cream: ['half half'],
+  milk: ['almond milk', 'oat milk', 'rice milk', 'soy milk', 'soya milk', 'dairy milk', 'soymilk'],
+  water: ['stock', 'broth', 'dashi', 'wine', 'beer'],
+  'oil-vegetable': ['oil'],
+  honey: ['agave', 'agave nectar', 'agave syrup'],
+  'cheese-cheddar': ['jack', 'jack cheese', 'mozzarella', 'mozzarella cheese'],
+  'vanilla-extract': ['almond extract', 'lemon extract', 'orange extract', 'maple extract'],
+};
 
 /** Liquids for which recipes can write "oz" for fluid ounces. */
 export const LIQUID_IDS = createWordSet('milk buttermilk cream water oil-vegetable oil-olive');
 /** Last words of names without an entry for which "oz" always means fluid ounces. */
 export const DRINK_NAMES = createWordSet(
   'juice syrup liqueur rum gin vodka whiskey whisky bourbon brandy cognac tequila vermouth sherry',
-  'wine champagne beer ale stout cider soda vinegar dressing',
+  'wine champagne beer ale stout cider soda vinegar dressing prosecco tonic cola lemonade',
+  'amaretto bailey campari cointreau curacao kahlua marnier schnapp sec',
 );
 /** Those of LIQUID_IDS for which an ounce and a fluid ounce differ by more than 5%. */
 export const DENSE_LIQUID_IDS = createWordSet('milk buttermilk');

@@ -70,15 +70,24 @@ export const EXTRACT_WORDS = createWordSet(
 
 /** Words that show that the preceding number does not count an ingredient. */
 export const NON_COUNT_WORDS = createWordSet(
-  'second sec minute min hour hr h week month year time am pm',
-  'inch inche in cm mm centimetre centimeter " ″ ° degree deg c f mg percent',
-  'serving people person calorie kcal cal kj stars review rating comment vote step ingredient layer bowl st nd rd th',
+  'second sec minute min hour m hr h days week month year time am pm',
+  'inch inche in cm mm centimetre centimeter " ″ ° degree deg c f mg iu percent',
+  'serving people person calorie kcal cal kj stars review rating comment vote from step ingredient layer bowl st nd rd th',
 );
 /** Labels of recipe metadata and nutrition facts: "Yield: 2 cups", "Protein 5 g". */
 export const METADATA_WORDS = createWordSet(
   'serve serving make yield prep preparation cook time total step note tip oven temperature gas',
   'calorie kcal energy protein carb carbohydrate fibre fiber sodium cholesterol saturate',
-  'saturated nutrition rating page method difficulty level portion size',
+  'saturated nutrition rating page method difficulty level portion size storage',
+);
+export const NUTRIENT_WORDS = createWordSet(
+  'calories kcal kcals kj energy protein carb carbs carbohydrate carbohydrates sugars fibre fiber',
+  'saturates saturated unsaturated monounsaturated polyunsaturated trans sodium cholesterol',
+);
+/** Nutrients that are also ingredients. */
+export const NUTRIENT_INGREDIENT_WORDS = createWordSet('fat sugar salt');
+export const NUTRITION_FILLER_WORDS = createWordSet(
+  'g gram grams mg total net added dietary of which low high in per serving',
 );
 export const EQUIPMENT_WORDS = createWordSet(
   'pan dish dishe ramekin skillet saucepan mould mold basin bowl tin casserole',
@@ -89,8 +98,14 @@ export const STEP_START_WORDS = createWordSet(
   'add allow arrange bake beat blend boil bring brush chill combine cool cover cut divide drain',
   'dissolve fold grease heat knead leave let line measure melt mix place pour preheat prepare put',
   'reduce remove repeat reserve return rub serve set sieve sift simmer stir take tip transfer',
-  'turn use weigh whisk sprinkle drizzle scatter',
+  'turn use weigh whisk sprinkle drizzle scatter cook dust fry spread refrigerate',
+  'carefully gently gradually slowly',
   'after before finally for in meanwhile next now once then to using when while',
+);
+/** Words that start a step or a name. They start a step in a line that ends in a full stop. */
+export const STEP_OR_NAME_WORDS = createWordSet(
+  'butter chop cream dice drop fill flour grate lightly mash peel press roast roll scoop scrape',
+  'season shape slice spoon store toast top wrap',
 );
 /** Words that occur near the start of a sentence but not of an ingredient name. */
 export const SENTENCE_WORDS = createWordSet(
