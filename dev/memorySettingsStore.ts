@@ -1,9 +1,7 @@
 import type { SettingsStore } from '../src/services/types';
 
-export function createMemorySettingsStore(
-  initialValues: Record<string, string> = {},
-): SettingsStore {
-  const values = new Map(Object.entries(initialValues));
+export function createMemorySettingsStore(): SettingsStore {
+  const values = new Map<string, string>();
   return {
     getString: (key) => values.get(key),
     set: (key, value) => void values.set(key, value),

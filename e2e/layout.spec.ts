@@ -7,7 +7,7 @@ const PHONES = [
   { width: 390, height: 844, heightAboveKeyboard: 460 },
   { width: 320, height: 568, heightAboveKeyboard: 332 },
 ];
-const WHOLLY = { ratio: 0.99 };
+const FULLY_VISIBLE = { ratio: 0.99 };
 
 for (const { width, height, heightAboveKeyboard } of PHONES) {
   test.describe(`at ${width}×${height}`, () => {
@@ -18,9 +18,11 @@ for (const { width, height, heightAboveKeyboard } of PHONES) {
       await tapControl(page, 'amount-input');
       await page.setViewportSize({ width, height: heightAboveKeyboard });
 
-      await expect(page.getByRole('button', { name: '¾', exact: true })).toBeInViewport(WHOLLY);
-      await expect(getControl(page, 'amount-input')).toBeInViewport(WHOLLY);
-      await expect(getControl(page, 'result-value')).toBeInViewport(WHOLLY);
+      await expect(page.getByRole('button', { name: '¾', exact: true })).toBeInViewport(
+        FULLY_VISIBLE,
+      );
+      await expect(getControl(page, 'amount-input')).toBeInViewport(FULLY_VISIBLE);
+      await expect(getControl(page, 'result-value')).toBeInViewport(FULLY_VISIBLE);
     });
 
     test('the lower tin field stays above the keyboard', async ({ page }) => {
@@ -28,7 +30,7 @@ for (const { width, height, heightAboveKeyboard } of PHONES) {
       await tapControl(page, 'tin-to-size-input');
       await page.setViewportSize({ width, height: heightAboveKeyboard });
 
-      await expect(getControl(page, 'tin-to-size-input')).toBeInViewport(WHOLLY);
+      await expect(getControl(page, 'tin-to-size-input')).toBeInViewport(FULLY_VISIBLE);
     });
 
     test('the result card keeps its height for long and invalid results', async ({ page }) => {

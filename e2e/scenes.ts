@@ -139,10 +139,10 @@ export const SCENES = {
 };
 
 /** Longer than the slowest animation, a spring. */
-const ANIMATION_TIMEOUT_MS = 900;
+const ANIMATION_DELAY_MS = 900;
 
 export async function openScene(page, sceneName) {
   await SCENES[sceneName](page);
   await page.getByRole('heading').first().waitFor();
-  await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
+  await page.waitForTimeout(ANIMATION_DELAY_MS);
 }

@@ -61,7 +61,7 @@ describe('settings', () => {
     expect(loadState(createFakeSettingsStore({ settings })).settings).toEqual(DEFAULT_SETTINGS);
   });
 
-  it('do not cost the pins when corrupt', () => {
+  it('do not affect the pins when corrupt', () => {
     expect(
       loadPinnedIds(createFakeSettingsStore({ settings: '{', pins: [createPinRecord('honey')] })),
     ).toEqual(['honey']);
@@ -112,7 +112,7 @@ describe('storage', () => {
     expect([...storage.set.mock.calls, ...storage.remove.mock.calls]).toEqual([]);
   });
 
-  it('gives way to the defaults when opening throws', () => {
+  it('falls back to the defaults when opening throws', () => {
     expect(createPreferencesStore(throwStorageError).getState()).toMatchObject({
       settings: DEFAULT_SETTINGS,
       pins: [],
@@ -120,7 +120,7 @@ describe('storage', () => {
     });
   });
 
-  it('gives way to memory when a write throws', () => {
+  it('falls back to memory when a write throws', () => {
     const store = createPreferencesStore(() => ({
       ...createFakeSettingsStore(),
       set: throwStorageError,

@@ -64,6 +64,7 @@ const styles = StyleSheet.create({
   tile: { flexGrow: 1 },
   check: { marginRight: SPACING.xs },
   content: {
+    flexGrow: 1,
     alignItems: 'stretch',
     paddingLeft: SPACING.md,
     paddingRight: SPACING.xs,

@@ -10,6 +10,8 @@ interface ResultCardProps {
   fill: 'primary' | 'oven' | 'tin';
   /** The result in words, announced when it changes. Null shows emptyText in place of children. */
   spokenResult: string | null;
+  /** Further detail in words, read on focus but not announced. */
+  spokenDetail?: string;
   emptyText: string;
   illustration: ReactNode;
   /** A full-width row under the result and the illustration. */
@@ -38,6 +40,7 @@ export function useResultCardLayout(): { illustrationSize: number; textWidth: nu
 export function ResultCard({
   fill,
   spokenResult,
+  spokenDetail,
   emptyText,
   illustration,
   footer,
@@ -52,7 +55,13 @@ export function ResultCard({
   useAnnouncement(spokenResult);
 
   return (
-    <View accessible role="group" aria-label={spokenResult ?? emptyText} testID="result-card">
+    <View
+      accessible
+      role="group"
+      aria-label={spokenResult ?? emptyText}
+      accessibilityHint={spokenDetail}
+      testID="result-card"
+    >
       {!isEmpty && <View style={styles.shadow} />}
       <View
         style={[

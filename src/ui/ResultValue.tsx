@@ -1,19 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import type { MeasureSegment } from '../i18n/formatMeasure';
 import { type ColorName, MAXIMUM_FONT_SCALE } from '../theme';
 import { AppText } from './AppText';
 import { useResultCardLayout } from './ResultCard';
 import { useTheme } from './themeContext';
 
-interface ResultSegment {
-  text: string;
-  /** Numbers are set at full size, and the words between them smaller. */
-  isNumber: boolean;
-}
-
 interface ResultValueProps {
-  segments: readonly ResultSegment[];
+  /** Numbers are set at full size, and the words between them smaller. */
+  segments: readonly MeasureSegment[];
   color: ColorName;
   testID: string;
 }
@@ -32,7 +28,7 @@ function getWordFontSize(fontSize: number): number {
   return Math.max(MINIMUM_WORD_FONT_SIZE, Math.round(fontSize * WORD_SIZE_RATIO));
 }
 
-function estimateWidth({ text, isNumber }: ResultSegment, fontSize: number): number {
+function estimateWidth({ text, isNumber }: MeasureSegment, fontSize: number): number {
   if (!isNumber) return text.length * CHARACTER_WIDTHS.word * getWordFontSize(fontSize);
   const fractionCount = text.match(/[¼-¾⅓-⅞]/g)?.length ?? 0;
   return (
@@ -44,7 +40,7 @@ function estimateWidth({ text, isNumber }: ResultSegment, fontSize: number): num
 
 /** Returns the largest font size at which segments fit one line, or else the minimum size. */
 function fitFontSize(
-  segments: readonly ResultSegment[],
+  segments: readonly MeasureSegment[],
   width: number,
   maximumFontSize: number,
 ): number {

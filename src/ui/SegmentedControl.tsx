@@ -67,8 +67,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   option: { flexGrow: 1, padding: 3 },
   segment: {
-    flexGrow: 1,
     minWidth: 40,
+    minHeight: 41,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: SPACING.xs,

@@ -12,6 +12,7 @@ import type { ListOption } from './OptionList';
 import { SheetFrame } from './SheetFrame';
 import { SHEET_TITLE_ID, useSheetControls } from './SheetHost';
 import { createThemedStyles, useIsLargeText } from './themeContext';
+import { useAnnouncement } from './useAnnouncement';
 import { useScrollProps } from './useScrollProps';
 
 interface SheetProps {
@@ -22,6 +23,8 @@ interface SheetProps {
 function SheetTitle({ title }: { title: string }): ReactElement {
   const { closeSheet } = useSheetControls();
   const isLargeText = useIsLargeText();
+  // The focused control is hidden behind the sheet, so say what replaced it.
+  useAnnouncement(title, { announcesInitialText: true });
   return (
     <View style={useStyles().titleRow}>
       <AppText id={SHEET_TITLE_ID} role="heading" variant={isLargeText ? 'heading' : 'titleSmall'}>

@@ -77,7 +77,6 @@ export function SurfacePressable({
 const useStyles = createThemedStyles(({ colors }) => ({
   shadow: { ...StyleSheet.absoluteFill, backgroundColor: colors.outline },
   surface: {
-    flexGrow: 1,
     minWidth: MINIMUM_TOUCH_SIZE,
     minHeight: MINIMUM_TOUCH_SIZE,
     alignItems: 'center',

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { Platform, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -13,6 +13,8 @@ import { useSpringValue } from './useSpringValue';
 
 const INDICATOR_SIZE = { width: 54, height: 32 };
 const TAB_PADDING = 10;
+/** VoiceOver has no trait for a tab. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export interface Tab {
   label: string;
@@ -51,7 +53,7 @@ export function TabBar<Item extends Tab>({
           return (
             <FlatPressable
               key={tab.testID}
-              role="tab"
+              role={TAB_ROLE}
               aria-label={tab.label}
               aria-selected={isActive}
               testID={tab.testID}

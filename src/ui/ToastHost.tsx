@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
@@ -12,6 +12,8 @@ const DEFAULT_DURATION_MS = 2000;
 const BOTTOM_OFFSET = 84;
 
 export function showToast(text: string, durationMs: number = DEFAULT_DURATION_MS): void {
+  // Android would draw the toast behind the keyboard.
+  if (Platform.OS === 'android') Keyboard.dismiss();
   Toast.show({ text1: text, visibilityTime: durationMs });
   AccessibilityInfo.announceForAccessibility(text);
 }

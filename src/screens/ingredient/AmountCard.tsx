@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { t } from '../../i18n';
@@ -17,10 +17,9 @@ import { IconButton } from '../../ui/IconButton';
 import { InputCard } from '../../ui/InputCard';
 import { KeyRow } from '../../ui/KeyRow';
 import { NumberField } from '../../ui/NumberField';
+import { useTheme } from '../../ui/themeContext';
+import { useWrappingStyle } from '../../ui/useWrappingStyle';
 import { UnitButton } from './UnitButton';
-
-/** The field's narrowest width at the default text size. Below it, the unit buttons wrap. */
-const FIELD_WIDTH = 72;
 
 function selectHint({ amountText, fromUnit }: ConverterState): string | null {
   const amount = parseConverterAmount(amountText, fromUnit);
@@ -35,7 +34,7 @@ function AmountField({
   isInvalid: boolean;
 }): ReactElement {
   const amountText = useStore(store, (state) => state.amountText);
-  const flexBasis = FIELD_WIDTH * useWindowDimensions().fontScale;
+  const fieldStyle = useWrappingStyle(72);
   return (
     <NumberField
       label={t('converter.amount')}
@@ -43,7 +42,7 @@ function AmountField({
       onChangeText={store.getState().setAmountText}
       isInvalid={isInvalid}
       testID="amount-input"
-      style={[styles.field, { flexBasis }]}
+      style={fieldStyle}
     />
   );
 }
@@ -52,13 +51,14 @@ export function AmountCard({ store }: { store: ConverterStore }): ReactElement {
   const haptics = useHaptics();
   const cupStandard = useCupStandard();
   const hint = useStore(store, selectHint);
+  const unitsStyle = useWrappingStyle(useTheme().isCompact ? 180 : 220);
   const { swapUnits, pressFractionKey } = store.getState();
 
   return (
     <InputCard>
       <View style={styles.row}>
         <AmountField store={store} isInvalid={hint !== null} />
-        <View style={styles.units}>
+        <View style={[styles.units, unitsStyle]}>
           <UnitButton store={store} side="fromUnit" />
           <IconButton
             icon="swap-horizontal"
@@ -81,6 +81,6 @@ export function AmountCard({ store }: { store: ConverterStore }): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-  field: { flexGrow: 1 },
-  units: { flexDirection: 'row', flexGrow: 1, flexShrink: 1, alignItems: 'center', gap: 6 },
+
+  units: { flexDirection: 'row', alignItems: 'center', gap: 6 },
 });

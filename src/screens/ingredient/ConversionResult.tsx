@@ -34,6 +34,7 @@ export function ConversionResult({ store }: { store: ConverterStore }): ReactEle
     <ResultCard
       fill="primary"
       spokenResult={conversion?.spokenResult ?? null}
+      spokenDetail={conversion?.exactText}
       emptyText={t('converter.empty')}
       illustration={illustration}
     >

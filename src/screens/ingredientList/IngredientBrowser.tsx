@@ -3,6 +3,7 @@ import { type FlatList, View } from 'react-native';
 
 import { INGREDIENTS } from '../../data/ingredients';
 import { t } from '../../i18n';
+import { useTins } from '../../state/appContext';
 import { SPACING } from '../../theme';
 import { SearchField } from '../../ui/SearchField';
 import { createThemedStyles } from '../../ui/themeContext';
@@ -21,6 +22,14 @@ export function IngredientBrowser(): ReactElement {
   const list = useRef<FlatList<ListCell>>(null);
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
+
+  // A newly applied tin multiplier starts a new task, so the previous search no longer applies.
+  const tinMultiplier = useTins((state) => state.appliedMultiplier);
+  const [previousMultiplier, setPreviousMultiplier] = useState(tinMultiplier);
+  if (tinMultiplier !== previousMultiplier) {
+    setPreviousMultiplier(tinMultiplier);
+    if (tinMultiplier !== null) setQuery('');
+  }
 
   function changeQuery(nextQuery: string): void {
     list.current?.scrollToOffset({ offset: 0, animated: false });

@@ -11,7 +11,7 @@ import { renderListItem } from './renderListItem';
 export const LeadingContentContext = createContext<ReactNode>(null);
 
 const LEADING_CELL = { type: 'leading', key: 'leading' } as const;
-/** Keeps the pressed row still when pinning inserts a row above it. */
+/** Keeps the visible rows still when pinning changes the Pinned section above the screen. */
 const SCROLL_ANCHOR = { minIndexForVisible: 0 };
 
 export type ListCell = ListItem | typeof LEADING_CELL;

@@ -50,7 +50,7 @@ export const IngredientRow = memo(function IngredientRow({
   const isLargeText = useIsLargeText();
   const isPinned = useIsPinned(ingredient.id);
   const togglePin = usePinToggle();
-  const { cupWeight, density } = formatDensity(ingredient, useCupStandard());
+  const { cupWeight, density, spoken } = formatDensity(ingredient, useCupStandard());
   const subtitle = capitalize(alias ?? ingredient.aliases[0] ?? '');
 
   function openIngredient(): void {
@@ -60,7 +60,9 @@ export const IngredientRow = memo(function IngredientRow({
 
   return (
     <BaseButton
+      accessible
       accessibilityRole="button"
+      accessibilityHint={spoken}
       accessibilityLabel={`${ingredient.name}, ${subtitle}, ${cupWeight}${PER_CUP}, ${density}${isPinned ? `, ${t('pins.pinned')}` : ''}`}
       accessibilityActions={isPinned ? UNPIN_ACTIONS : PIN_ACTIONS}
       onAccessibilityAction={() => togglePin(ingredient.id)}

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { t } from '../../i18n';
 import { formatAmountHint } from '../../i18n/formatAmountHint';
@@ -16,17 +16,17 @@ import { InputCard } from '../../ui/InputCard';
 import { KeyRow } from '../../ui/KeyRow';
 import { NumberField } from '../../ui/NumberField';
 import { SegmentedControl } from '../../ui/SegmentedControl';
+import { useWrappingStyle } from '../../ui/useWrappingStyle';
 import { OvenEquivalents } from './OvenEquivalents';
 
 /** The gas marks that a number pad cannot type. */
 const FRACTIONAL_GAS_MARKS = ['¼', '½'] as const;
-/** The field's narrowest width at the default text size. Below it, the unit control wraps. */
-const FIELD_WIDTH = 64;
 
 export function TemperatureCard(): ReactElement {
   const oven = useOven((state) => state);
   const { text, unit, setText, setUnit } = oven;
-  const flexBasis = FIELD_WIDTH * useWindowDimensions().fontScale;
+  const fieldStyle = useWrappingStyle(72);
+  const unitStyle = useWrappingStyle(208);
   const range = OVEN_RANGES[unit];
   const amount = parseAmount(text, { range });
   const temperature = selectOvenTemperature(oven);
@@ -40,7 +40,7 @@ export function TemperatureCard(): ReactElement {
           onChangeText={setText}
           isInvalid={!amount.ok}
           testID="oven-input"
-          style={[styles.control, { flexBasis }]}
+          style={fieldStyle}
         />
         <SegmentedControl
           label={t('oven.unitGroup')}
@@ -50,7 +50,7 @@ export function TemperatureCard(): ReactElement {
           getText={(value) => t(`oven.units.${value}`)}
           getHint={(value) => t(`oven.spokenUnits.${value}`)}
           testIdPrefix="oven-unit"
-          style={styles.control}
+          style={unitStyle}
         />
       </View>
       <View style={styles.readout}>
@@ -84,7 +84,7 @@ export function TemperatureCard(): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-  control: { flexGrow: 1, flexShrink: 1 },
+
   // As tall as the equivalents, so that the chart does not move when a hint replaces them.
   readout: { minHeight: 46, justifyContent: 'center' },
   rangeHelp: { paddingLeft: SPACING.xl + SPACING.xs },

@@ -18,6 +18,13 @@ function renderRecipe(text, options) {
   return services;
 }
 
+function renderFlourCorrectedToRye() {
+  renderRecipe('1 cup flour');
+  pressButton(/Plain flour/);
+  enterText('recipe-search-input', 'rye');
+  pressButton(/Rye flour/);
+}
+
 function expectLines(pattern) {
   expect(screen.getByTestId('recipe-lines')).toHaveTextContent(pattern);
 }
@@ -92,15 +99,22 @@ describe('corrections', () => {
     expectLines(/1 tbspkosher saltKept as written/);
   });
 
-  it('replace a match, and survive a change of multiplier and cup standard', () => {
-    renderRecipe('1 cup flour');
-    pressButton(/Plain flour/);
-    enterText('recipe-search-input', 'rye');
-    pressButton(/Rye flour/);
+  it('replace a match', () => {
+    renderFlourCorrectedToRye();
+    expectLines(/106 gRye flour/);
+  });
+
+  it('survive a change of multiplier', () => {
+    renderFlourCorrectedToRye();
     pressControl('multiplier-2');
+    expectLines(/212 gRye flour/);
+  });
+
+  it('survive a change of cup standard', () => {
+    renderFlourCorrectedToRye();
     pressControl('cup-standard-button');
     pressControl('cup-standard-metric');
-    expectLines(/224 gRye flour/);
+    expectLines(/112 gRye flour/);
   });
 
   it('can be undone after an ambiguous amount was kept as written', () => {

@@ -41,7 +41,7 @@ export function CommonSizesSheet({ role }: { role: TinRole }): ReactElement {
   }
 
   return (
-    <Sheet title={t(`tins.spokenRoles.${role}`)}>
+    <Sheet title={t(`tins.names.${role}`)}>
       <LengthUnitControl
         label={t('tins.commonSizes')}
         selectedUnit={unit}

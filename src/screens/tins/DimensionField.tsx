@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { t } from '../../i18n';
 import { formatAmountHint } from '../../i18n/formatAmountHint';
@@ -9,9 +9,7 @@ import type { TinRole } from '../../state/tinsStore';
 import { SPACING } from '../../theme';
 import { FieldHint } from '../../ui/FieldHint';
 import { NumberField } from '../../ui/NumberField';
-
-/** The field's narrowest width at the default text size. Below it, the row wraps. */
-const FIELD_WIDTH = 120;
+import { useWrappingStyle } from '../../ui/useWrappingStyle';
 
 interface DimensionFieldProps {
   role: TinRole;
@@ -21,16 +19,16 @@ interface DimensionFieldProps {
 export function DimensionField({ role, dimension }: DimensionFieldProps): ReactElement {
   const tin = useTins((state) => state.tins[role]);
   const updateTin = useTins((state) => state.updateTin);
-  const flexBasis = FIELD_WIDTH * useWindowDimensions().fontScale;
+  const columnStyle = useWrappingStyle(120);
   const textKey = `${dimension}Text` as const;
   const amount = parseDimension(tin[textKey], tin.unit);
   const name = dimension === 'size' ? t(`tins.sizeNames.${tin.shape}`) : t('tins.width');
   const hintValues = { ...DIMENSION_RANGES[tin.unit], unit: t(`tins.units.${tin.unit}`) };
 
   return (
-    <View style={[styles.column, { flexBasis }]}>
+    <View style={[columnStyle, styles.column]}>
       <NumberField
-        label={`${t(`tins.spokenRoles.${role}`)}, ${name}`}
+        label={`${t(`tins.names.${role}`)}, ${name}`}
         caption={name}
         value={tin[textKey]}
         onChangeText={(text) => updateTin(role, { [textKey]: text })}
@@ -47,4 +45,4 @@ export function DimensionField({ role, dimension }: DimensionFieldProps): ReactE
   );
 }
 
-const styles = StyleSheet.create({ column: { flexGrow: 4, flexShrink: 1, gap: SPACING.xs } });
+const styles = StyleSheet.create({ column: { flexGrow: 4, gap: SPACING.xs } });

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
 
 import { LENGTH_UNITS, type LengthUnit } from '../../data/tinSizes';
 import { t } from '../../i18n';
@@ -10,6 +10,7 @@ interface LengthUnitControlProps {
   selectedUnit: LengthUnit;
   onSelect: (unit: LengthUnit) => void;
   testIdPrefix: string;
+  style?: StyleProp<ViewStyle>;
 }
 
 export function LengthUnitControl({
@@ -22,12 +23,8 @@ export function LengthUnitControl({
       selectedValue={selectedUnit}
       getText={(unit) => t(`tins.units.${unit}`)}
       getHint={(unit) => t(`tins.spokenUnits.${unit}`)}
-      style={styles.control}
+
       {...controlProps}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  control: { flexGrow: 1, minHeight: 50, alignContent: 'stretch' },
-});

@@ -12,6 +12,7 @@ import { Icon } from '../../ui/Icon';
 import { InputCard } from '../../ui/InputCard';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { useSheetControls } from '../../ui/SheetHost';
+import { useWrappingStyle } from '../../ui/useWrappingStyle';
 import { CommonSizesSheet } from './CommonSizesSheet';
 import { DimensionField } from './DimensionField';
 import { LengthUnitControl } from './LengthUnitControl';
@@ -20,7 +21,8 @@ export function TinCard({ role }: { role: TinRole }): ReactElement {
   const { shape, unit } = useTins((state) => state.tins[role]);
   const updateTin = useTins((state) => state.updateTin);
   const { openSheet } = useSheetControls();
-  const tinName = t(`tins.spokenRoles.${role}`);
+  const unitStyle = useWrappingStyle(100);
+  const tinName = t(`tins.names.${role}`);
 
   return (
     <InputCard>
@@ -55,6 +57,7 @@ export function TinCard({ role }: { role: TinRole }): ReactElement {
           selectedUnit={unit}
           onSelect={(nextUnit) => updateTin(role, { unit: nextUnit })}
           testIdPrefix={`tin-${role}-unit`}
+          style={unitStyle}
         />
       </View>
     </InputCard>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { LengthUnit } from '../../data/tinSizes';
 import { t } from '../../i18n';
+import { spellFractions } from '../../i18n/formatMeasure';
 import { createCustomMultiplier, getBatchHint } from '../../lib/multipliers';
 import { formatDecimal } from '../../lib/rounding';
 import { compareTins } from '../../lib/tins';
@@ -36,6 +37,7 @@ export function TinResult(): ReactElement {
 
   const { unit } = tins.from;
   const amount = createCustomMultiplier(comparison.multiplier).text;
+  const batchHint = formatBatchHint(comparison.multiplier);
   const areas = {
     from: formatDecimal(comparison.from.area, AREA_DECIMALS[unit]),
     to: formatDecimal(comparison.to.area, AREA_DECIMALS[unit]),
@@ -59,6 +61,7 @@ export function TinResult(): ReactElement {
       {...cardProps}
       spokenResult={t('tins.spokenResult', {
         amount,
+        hint: spellFractions(batchHint),
         ...areas,
         unit: t(`tins.spokenUnits.${unit}`),
       })}
@@ -72,7 +75,7 @@ export function TinResult(): ReactElement {
         color="onTin"
         testID="tin-multiplier"
       />
-      <Badge text={formatBatchHint(comparison.multiplier)} />
+      <Badge text={batchHint} />
     </ResultCard>
   );
 }
