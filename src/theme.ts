@@ -139,5 +139,5 @@ export const RADII = { field: 14, button: 18, list: 20, inputCard: 22, resultCar
 export const BORDER_WIDTHS = { soft: 1.5, outline: 2 };
 
 export const DURATIONS_MS = { pressIn: 90, pressOut: 160, fade: 150, sheet: 240 };
-export const SPRING = { duration: 380, dampingRatio: 0.75 };
+export const SPRING = { stiffness: 320, damping: 27, mass: 1 };
 export const PRESSED_OPACITY = 0.6;

@@ -2,7 +2,7 @@ jest.mock('react-native-worklets', () =>
   jest.requireActual('react-native-worklets/lib/module/mock'),
 );
 
-// expo-router's testing library installs this mock, which lacks two functions that the app needs.
+// expo-router's testing library installs this mock, which lacks two functions that the sheet needs.
 jest.mock('react-native-reanimated/mock', () => ({
   ...jest.requireActual('react-native-reanimated/mock'),
   makeMutable: jest.requireActual('react-native-reanimated').makeMutable,

@@ -7,6 +7,7 @@ import { useStore } from 'zustand';
 import type { Services } from '../services/types';
 import { AppContext, createAppContextValue } from '../state/appContext';
 import { COMPACT_WIDTH, createTheme } from '../theme';
+import { ReducedMotionContext, useSystemReducedMotion } from '../ui/reducedMotion';
 import { ThemeContext } from '../ui/themeContext';
 
 interface AppProvidersProps {
@@ -21,6 +22,7 @@ export function AppProviders({ services, children }: AppProvidersProps): ReactEl
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const colorScheme = themePreference === 'system' ? systemScheme : themePreference;
   const isCompact = useWindowDimensions().width < COMPACT_WIDTH;
+  const isMotionReduced = useSystemReducedMotion();
   const theme = useMemo(() => createTheme(colorScheme, isCompact), [colorScheme, isCompact]);
 
   return (
@@ -28,7 +30,7 @@ export function AppProviders({ services, children }: AppProvidersProps): ReactEl
       <ThemeContext value={theme}>
         <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
         <GestureHandlerRootView style={{ flex: 1, backgroundColor: theme.colors.background }}>
-          {children}
+          <ReducedMotionContext value={isMotionReduced}>{children}</ReducedMotionContext>
         </GestureHandlerRootView>
       </ThemeContext>
     </AppContext>

@@ -9,9 +9,12 @@ export interface SearchMatch {
 }
 
 interface IndexEntry extends SearchMatch {
-  words: string[];
-  /** For each word, that word joined to all later ones, so that "selfraising" is a prefix. */
-  joinedSuffixes: string[];
+  /** The words, separated by spaces. */
+  spacedText: string;
+  /** The words without spaces, so that "selfraising" matches. */
+  joinedText: string;
+  /** The index in joinedText at which each word starts. */
+  wordOffsets: number[];
 }
 
 /** Match quality, best first. */
@@ -23,11 +26,13 @@ let searchIndex: IndexEntry[] | undefined;
 
 function createIndexEntry(ingredient: Ingredient, alias: string | null): IndexEntry {
   const words = splitWords(alias ?? ingredient.name);
+  const wordOffsets = words.map((_, index) => words.slice(0, index).join('').length);
   return {
     ingredient,
     alias,
-    words,
-    joinedSuffixes: words.map((_, index) => words.slice(index).join('')),
+    spacedText: words.join(' '),
+    joinedText: words.join(''),
+    wordOffsets,
   };
 }
 
@@ -39,18 +44,22 @@ function getSearchIndex(): IndexEntry[] {
   return searchIndex;
 }
 
-function rankEntry({ words, joinedSuffixes }: IndexEntry, queryWords: string[]): number | null {
-  const isPrefix = (queryWord: string): boolean =>
-    joinedSuffixes.some((suffix) => suffix.startsWith(queryWord));
-  const isSubstring = (queryWord: string): boolean =>
-    words.some((word) => word.includes(queryWord));
+function hasWordPrefix({ joinedText, wordOffsets }: IndexEntry, queryWord: string): boolean {
+  return wordOffsets.some((offset) => joinedText.startsWith(queryWord, offset));
+}
 
-  if (!queryWords.every((queryWord) => isPrefix(queryWord) || isSubstring(queryWord))) return null;
+/** Returns null when entry lacks one of queryWords. */
+function rankEntry(entry: IndexEntry, queryWords: string[], joinedQuery: string): number | null {
+  if (entry.joinedText === joinedQuery) return RANK.exact;
+  if (entry.joinedText.startsWith(joinedQuery)) return RANK.firstWordPrefix;
 
-  const joinedQuery = queryWords.join('');
-  if (joinedSuffixes[0] === joinedQuery) return RANK.exact;
-  if (joinedSuffixes[0]?.startsWith(joinedQuery)) return RANK.firstWordPrefix;
-  return queryWords.every(isPrefix) ? RANK.wordPrefix : RANK.substring;
+  let rank: number = RANK.wordPrefix;
+  for (const queryWord of queryWords) {
+    if (hasWordPrefix(entry, queryWord)) continue;
+    if (!entry.spacedText.includes(queryWord)) return null;
+    rank = RANK.substring;
+  }
+  return rank;
 }
 
 /** Returns the ingredients whose name, or one alias, contains every word of query, best first. */
@@ -58,9 +67,10 @@ export function searchIngredients(query: string): SearchMatch[] {
   const queryWords = splitWords(query);
   if (queryWords.length === 0) return [];
 
+  const joinedQuery = queryWords.join('');
   const bestMatches = new Map<Ingredient, { alias: string | null; rank: number }>();
   for (const entry of getSearchIndex()) {
-    const entryRank = rankEntry(entry, queryWords);
+    const entryRank = rankEntry(entry, queryWords, joinedQuery);
     if (entryRank === null) continue;
     const rank = entryRank + (entry.alias === null ? 0 : ALIAS_RANK_OFFSET);
     if (rank < (bestMatches.get(entry.ingredient)?.rank ?? Infinity)) {

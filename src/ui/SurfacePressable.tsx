@@ -1,6 +1,12 @@
-import type { ReactElement } from 'react';
-import { Pressable, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
-import Animated, { useReducedMotion } from 'react-native-reanimated';
+import { type ReactElement, useState } from 'react';
+import {
+  Animated,
+  Pressable,
+  type StyleProp,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from 'react-native';
 
 import {
   BORDER_WIDTHS,
@@ -10,6 +16,7 @@ import {
   PRESSED_OPACITY,
 } from '../theme';
 import type { ControlProps } from './FlatPressable';
+import { useIsMotionReduced } from './reducedMotion';
 import { createThemedStyles, useTheme } from './themeContext';
 
 interface SurfacePressableProps extends ControlProps {
@@ -32,44 +39,63 @@ export function SurfacePressable({
 }: SurfacePressableProps): ReactElement {
   const { colors, shadowOffsets } = useTheme();
   const styles = useStyles();
-  const isMotionReduced = useReducedMotion();
+  const isMotionReduced = useIsMotionReduced();
+  // Runs from 0 (released) to 1 (pressed).
+  const [pressProgress] = useState(() => new Animated.Value(0));
   const shadowOffset = {
     soft: 0,
     outlined: 0,
     raised: shadowOffsets.control,
     card: shadowOffsets.card,
   }[elevation];
-  const shadowTransform = [{ translateX: shadowOffset }, { translateY: shadowOffset }];
-  const pressedStyle =
-    shadowOffset > 0 && !isMotionReduced
-      ? { transform: shadowTransform }
-      : { opacity: PRESSED_OPACITY };
+  const sinks = shadowOffset > 0 && !isMotionReduced;
+  const translation = pressProgress.interpolate({
+    inputRange: [0, 1],
+    outputRange: [0, sinks ? shadowOffset : 0],
+  });
+  const opacity = pressProgress.interpolate({
+    inputRange: [0, 1],
+    outputRange: [1, sinks ? 1 : PRESSED_OPACITY],
+  });
+
+  function animatePress(toValue: number, duration: number): void {
+    Animated.timing(pressProgress, { toValue, duration, useNativeDriver: true }).start();
+  }
 
   return (
-    <Pressable role="button" style={style} {...pressableProps}>
-      {({ pressed }) => (
-        <>
-          {shadowOffset > 0 && (
-            <View style={[styles.shadow, { borderRadius, transform: shadowTransform }]} />
-          )}
-          <Animated.View
-            style={[
-              styles.surface,
-              contentStyle,
-              {
-                borderRadius,
-                backgroundColor: colors[fill],
-                borderColor: elevation === 'soft' ? colors.border : colors.outline,
-                transitionProperty: ['transform', 'opacity'],
-                transitionDuration: pressed ? DURATIONS_MS.pressIn : DURATIONS_MS.pressOut,
-              },
-              pressed && pressedStyle,
-            ]}
-          >
-            {children}
-          </Animated.View>
-        </>
+    <Pressable
+      role="button"
+      style={style}
+      onPressIn={() => animatePress(1, DURATIONS_MS.pressIn)}
+      onPressOut={() => animatePress(0, DURATIONS_MS.pressOut)}
+      {...pressableProps}
+    >
+      {shadowOffset > 0 && (
+        <View
+          style={[
+            styles.shadow,
+            {
+              borderRadius,
+              transform: [{ translateX: shadowOffset }, { translateY: shadowOffset }],
+            },
+          ]}
+        />
       )}
+      <Animated.View
+        style={[
+          styles.surface,
+          contentStyle,
+          {
+            borderRadius,
+            backgroundColor: colors[fill],
+            borderColor: elevation === 'soft' ? colors.border : colors.outline,
+            opacity,
+            transform: [{ translateX: translation }, { translateY: translation }],
+          },
+        ]}
+      >
+        {children}
+      </Animated.View>
     </Pressable>
   );
 }
@@ -82,7 +108,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: BORDER_WIDTHS.outline,
-    opacity: 1,
-    transform: [{ translateX: 0 }, { translateY: 0 }],
   },
 }));

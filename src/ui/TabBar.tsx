@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import { Platform, useWindowDimensions, View } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { Animated, Platform, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { LARGE_FONT_SCALE, RADII, SPACING } from '../theme';
@@ -39,10 +38,7 @@ export function TabBar<Item extends Tab>({
   const { value: indicatorX, opacity } = useSpringValue(
     SPACING.sm + tabWidth * (activeIndex + 0.5) - INDICATOR_SIZE.width / 2,
   );
-  const indicatorStyle = useAnimatedStyle(() => ({
-    opacity: opacity.get(),
-    transform: [{ translateX: indicatorX.get() }],
-  }));
+  const indicatorStyle = { opacity, transform: [{ translateX: indicatorX }] };
 
   return (
     <View style={styles.background}>

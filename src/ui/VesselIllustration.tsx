@@ -1,6 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { Animated, StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import type { ColorName } from '../theme';
@@ -88,11 +87,8 @@ export const VesselIllustration = memo(function VesselIllustration({
     ((emptyY + (fullY - emptyY) * fillLevel) * size) / VIEW_BOX_SIZE,
   );
   // The clip moves down and its contents move back up, so only transforms animate.
-  const clipStyle = useAnimatedStyle(() => ({
-    opacity: opacity.get(),
-    transform: [{ translateY: surfaceY.get() }],
-  }));
-  const contentsStyle = useAnimatedStyle(() => ({ transform: [{ translateY: -surfaceY.get() }] }));
+  const clipStyle = { opacity, transform: [{ translateY: surfaceY }] };
+  const contentsStyle = { transform: [{ translateY: Animated.multiply(surfaceY, -1) }] };
 
   return (
     <View aria-hidden style={[styles.frame, { width: size, height: size }]}>

@@ -1,24 +1,36 @@
 import { renderHook } from '@testing-library/react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { Animated } from 'react-native';
 
+import { ReducedMotionContext } from './reducedMotion';
 import { useSpringValue } from './useSpringValue';
 
-const withSpring = jest.spyOn(jest.requireMock('react-native-reanimated'), 'withSpring');
+const spring = jest.spyOn(Animated, 'spring');
+const timing = jest.spyOn(Animated, 'timing');
+
+function changeTarget(target, isMotionReduced) {
+  const wrapper = ({ children }) => (
+    <ReducedMotionContext value={isMotionReduced}>{children}</ReducedMotionContext>
+  );
+  const { result, rerender } = renderHook(useSpringValue, { initialProps: 0, wrapper });
+  rerender(target);
+  return result.current;
+}
 
 beforeEach(() => {
-  withSpring.mockClear();
+  jest.useFakeTimers();
+  jest.clearAllMocks();
 });
 
-it('springs to a new target', () => {
-  useReducedMotion.mockReturnValue(false);
-  renderHook(useSpringValue, { initialProps: 0 }).rerender(40);
-  expect(withSpring).toHaveBeenLastCalledWith(40, expect.anything());
+it('springs to a new target on the UI thread', () => {
+  const { value } = changeTarget(40, false);
+  expect(spring).toHaveBeenCalledWith(
+    value,
+    expect.objectContaining({ toValue: 40, useNativeDriver: true }),
+  );
 });
 
-it('does not spring with reduced motion', () => {
-  useReducedMotion.mockReturnValue(true);
-  const { result, rerender } = renderHook(useSpringValue, { initialProps: 0 });
-  rerender(40);
-  expect(result.current.value.get()).toBe(40);
-  expect(withSpring).not.toHaveBeenCalled();
+it('fades instead of springing with reduced motion', () => {
+  const { opacity } = changeTarget(40, true);
+  expect(timing).toHaveBeenCalledWith(opacity, expect.objectContaining({ toValue: 1 }));
+  expect(spring).not.toHaveBeenCalled();
 });

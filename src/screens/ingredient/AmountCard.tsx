@@ -51,7 +51,7 @@ export function AmountCard({ store }: { store: ConverterStore }): ReactElement {
   const haptics = useHaptics();
   const cupStandard = useCupStandard();
   const hint = useStore(store, selectHint);
-  const unitsStyle = useWrappingStyle(useTheme().isCompact ? 180 : 220);
+  const unitsStyle = useWrappingStyle(useTheme().isCompact ? 180 : 196);
   const { swapUnits, pressFractionKey } = store.getState();
 
   return (

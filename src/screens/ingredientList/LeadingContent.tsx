@@ -3,16 +3,17 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { t } from '../../i18n';
 import { EmptyState } from '../../ui/EmptyState';
-import { createListItems, isSearchQuery } from './listItems';
+import { createListItems, FIRST_SECTION_HEADER, isSearchQuery } from './listItems';
 import { PinnedSection } from './PinnedSection';
 import { RecipeCard } from './RecipeCard';
 import { renderListItem } from './renderListItem';
 
 /** A constant element, which React does not render again when the query changes. */
-const SHORTCUTS = (
+const CATALOGUE_HEADER = (
   <>
     <RecipeCard />
     <PinnedSection />
+    {renderListItem(FIRST_SECTION_HEADER)}
   </>
 );
 
@@ -36,7 +37,7 @@ export function LeadingContent({
   return (
     // A short result pushes the stale rows off the screen until they unmount.
     <View style={isListStale && trailingItems.length === 0 && { minHeight: windowHeight }}>
-      <View style={isSearchQuery(query) && styles.hidden}>{SHORTCUTS}</View>
+      <View style={isSearchQuery(query) && styles.hidden}>{CATALOGUE_HEADER}</View>
       {leadingItems.map(renderListItem)}
       {leadingItems.length === 0 && (
         <EmptyState

@@ -26,36 +26,39 @@ function createRows(matches: readonly SearchMatch[], firstIndex: number): ListIt
   }));
 }
 
+function createSectionHeader(section: Category): ListItem {
+  const rowCount = INGREDIENTS.filter(({ category }) => category === section).length;
+  return { type: 'sectionHeader', key: section, section, rowCount };
+}
+
 function createSection(section: Category): ListItem[] {
   const isInSection = ({ category }: Ingredient): boolean => category === section;
   const matches = INGREDIENTS.filter(isInSection).map((ingredient) => ({
     ingredient,
     alias: null,
   }));
-  return [
-    { type: 'sectionHeader', key: section, section, rowCount: matches.length },
-    ...createRows(matches, INGREDIENTS.findIndex(isInSection)),
-  ];
+  return [createSectionHeader(section), ...createRows(matches, INGREDIENTS.findIndex(isInSection))];
 }
 
-const CATALOGUE_ITEMS = CATEGORIES.flatMap(createSection);
+export const FIRST_SECTION_HEADER = createSectionHeader(CATEGORIES[0]);
+/** Every item after FIRST_SECTION_HEADER. */
+const CATALOGUE_ITEMS = CATEGORIES.flatMap(createSection).slice(1);
 
 /** How many rows fit between the search field and the keyboard. */
 const LEADING_ROW_COUNT = 5;
 
 interface ListItems {
-  /** The first LEADING_ROW_COUNT rows, and the header above them. */
+  /** The first LEADING_ROW_COUNT rows. */
   leadingItems: ListItem[];
   trailingItems: ListItem[];
 }
 
 /** Returns the search results for query, or the categories when it is blank. */
 export function createListItems(query: string): ListItems {
-  const isSearch = isSearchQuery(query);
-  const items = isSearch ? createRows(searchIngredients(query), 0) : CATALOGUE_ITEMS;
-  const leadingItemCount = LEADING_ROW_COUNT + (isSearch ? 0 : 1);
+  const items = isSearchQuery(query) ? createRows(searchIngredients(query), 0) : CATALOGUE_ITEMS;
+
   return {
-    leadingItems: items.slice(0, leadingItemCount),
-    trailingItems: items.slice(leadingItemCount),
+    leadingItems: items.slice(0, LEADING_ROW_COUNT),
+    trailingItems: items.slice(LEADING_ROW_COUNT),
   };
 }

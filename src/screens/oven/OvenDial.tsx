@@ -1,6 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { Animated, StyleSheet, View } from 'react-native';
 import Svg, { Circle, Line } from 'react-native-svg';
 
 import { OVEN_RANGES } from '../../lib/oven';
@@ -29,10 +28,8 @@ export const OvenDial = memo(function OvenDial({
   const { value: angle, opacity } = useSpringValue(
     getAngle(((celsius ?? minimum) - minimum) / (maximum - minimum)),
   );
-  const pointerStyle = useAnimatedStyle(() => ({
-    opacity: opacity.get(),
-    transform: [{ rotate: `${angle.get()}deg` }],
-  }));
+  const rotate = angle.interpolate({ inputRange: [0, 360], outputRange: ['0deg', '360deg'] });
+  const pointerStyle = { opacity, transform: [{ rotate }] };
   const isOff = celsius === null;
   const knobColor = isOff ? colors.textMuted : colors.onAccent;
 
