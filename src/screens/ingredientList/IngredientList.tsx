@@ -1,4 +1,12 @@
-import { createContext, memo, type ReactElement, type ReactNode, type Ref, use } from 'react';
+import {
+  createContext,
+  memo,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+  use,
+  useState,
+} from 'react';
 import { FlatList, type ListRenderItemInfo } from 'react-native';
 
 import { t } from '../../i18n';
@@ -36,6 +44,7 @@ export const IngredientList = memo(function IngredientList({
 }: IngredientListProps): ReactElement {
   const scrollProps = useScrollProps();
 
+  const [isScrolled, setIsScrolled] = useState(false);
   const { leadingItems, trailingItems } = createListItems(query);
   const count = leadingItems.length + trailingItems.length;
   useAnnouncement(isSearchQuery(query) ? t('search.matches', { count }) : null);
@@ -48,7 +57,9 @@ export const IngredientList = memo(function IngredientList({
       renderItem={renderCell}
       initialNumToRender={2}
 
-      windowSize={3}
+      // Search runs at the top, where off-screen rows would only delay the next keystroke.
+      windowSize={isScrolled ? 7 : 2}
+      onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
       maxToRenderPerBatch={4}
       maintainVisibleContentPosition={SCROLL_ANCHOR}
       testID="ingredient-list"
