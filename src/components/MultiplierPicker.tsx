@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { t } from '../i18n';
-import { spellFractions } from '../i18n/formatMeasure';
+import { spellMultiplier } from '../i18n/formatMeasure';
 import { BATCH_MULTIPLIERS, type Multiplier } from '../lib/multipliers';
 import { useHaptics, useTins } from '../state/appContext';
 import { SPACING } from '../theme';
@@ -28,7 +28,7 @@ export function MultiplierPicker({ selected, onSelect }: MultiplierPickerProps):
       {tinMultiplier !== null && (
         <Chip
           text={t('multiplier.custom', { amount: tinMultiplier.text })}
-          hint={t('multiplier.spoken', { amount: tinMultiplier.text })}
+          hint={spellMultiplier(tinMultiplier)}
           isSelected={selected.isCustom}
           isFullWidth
           testID="multiplier-custom"
@@ -39,7 +39,7 @@ export function MultiplierPicker({ selected, onSelect }: MultiplierPickerProps):
         <Chip
           key={multiplier.value}
           text={`×${multiplier.text}`}
-          hint={t('multiplier.spoken', { amount: spellFractions(multiplier.text) })}
+          hint={spellMultiplier(multiplier)}
           isSelected={!selected.isCustom && selected.value === multiplier.value}
           testID={`multiplier-${multiplier.value}`}
           onPress={() => selectMultiplier(multiplier)}

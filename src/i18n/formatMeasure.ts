@@ -1,5 +1,6 @@
 import type { FractionGlyph } from '../lib/fractions';
 import type { Measure, MeasureTerm } from '../lib/measure';
+import type { Multiplier } from '../lib/multipliers';
 import { t } from '.';
 
 export interface MeasureSegment {
@@ -36,6 +37,11 @@ export function spellFractions(text: string): string {
       ? t(`fractions.${glyph}`)
       : `${digit} ${t('measure.and')} ${t(`fractions.${glyph}`)}`,
   );
+}
+
+/** Returns "times 1 and one half", for screen readers. */
+export function spellMultiplier({ text }: Multiplier): string {
+  return t('multiplier.spoken', { amount: spellFractions(text) });
 }
 
 function spellTerm({ value, text, unit }: MeasureTerm): string {

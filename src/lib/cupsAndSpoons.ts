@@ -19,7 +19,12 @@ type VolumeForm = VolumeTerm[];
 
 /** Largest relative error that a kitchen fraction may have. */
 export const FRACTION_TOLERANCE = 0.05;
-export const SMALLEST_CUP_MEASURE = 0.25;
+const SMALLEST_CUP_MEASURE = 0.25;
+
+/** Whether cupCount, compared at 2 decimals, is enough to measure with cups instead of spoons. */
+export function isMeasuredInCups(cupCount: number): boolean {
+  return roundToDecimals(cupCount, 2) >= SMALLEST_CUP_MEASURE;
+}
 
 function roundToWhole(value: number): MixedNumber {
   return createMixedNumber(roundToStep(value, 1));
@@ -52,7 +57,7 @@ function listCupForms(millilitres: number, sizes: UnitSizes): VolumeForm[] {
 /** Lists the forms of amount from the simplest to the most precise. */
 function listForms(amount: number, unit: KitchenUnit, sizes: UnitSizes): VolumeForm[] {
   if (unit === 'tsp') return [[{ ...roundToFraction(amount), unit }]];
-  const usesCups = unit === 'cup' && roundToDecimals(amount, 2) >= SMALLEST_CUP_MEASURE;
+  const usesCups = unit === 'cup' && isMeasuredInCups(amount);
   return (usesCups ? listCupForms : listSpoonForms)(amount * sizes[unit], sizes);
 }
 

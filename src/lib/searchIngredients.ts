@@ -62,6 +62,10 @@ function rankEntry(entry: IndexEntry, queryWords: string[], joinedQuery: string)
   return rank;
 }
 
+export function isSearchQuery(query: string): boolean {
+  return query.trim() !== '';
+}
+
 /** Returns the ingredients whose name, or one alias, contains every word of query, best first. */
 export function searchIngredients(query: string): SearchMatch[] {
   const queryWords = splitWords(query);

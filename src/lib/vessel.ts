@@ -1,6 +1,5 @@
-import { SMALLEST_CUP_MEASURE } from './cupsAndSpoons';
+import { isMeasuredInCups } from './cupsAndSpoons';
 import { roundToFraction } from './fractions';
-import { roundToDecimals } from './rounding';
 import { type CupStandard, MILLILITRES_PER_UNIT } from './units';
 
 export interface VesselFill {
@@ -17,7 +16,7 @@ const LARGEST_FRACTIONAL_COUNT = 20;
 /** Returns how a volume fills a cup, or a tablespoon below ¼ cup. */
 export function getVesselFill(millilitres: number, cupStandard: CupStandard): VesselFill {
   const { cup, tbsp } = MILLILITRES_PER_UNIT[cupStandard];
-  const usesCup = roundToDecimals(millilitres / cup, 2) >= SMALLEST_CUP_MEASURE;
+  const usesCup = isMeasuredInCups(millilitres / cup);
   const count = millilitres / (usesCup ? cup : tbsp);
   const roundedCount = roundToFraction(
     count > LARGEST_FRACTIONAL_COUNT ? Math.round(count) : count,

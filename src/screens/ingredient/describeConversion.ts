@@ -3,8 +3,8 @@ import {
   formatMeasure,
   listMeasureSegments,
   type MeasureSegment,
-  spellFractions,
   spellMeasure,
+  spellMultiplier,
 } from '../../i18n/formatMeasure';
 import { convertQuantity, convertToMillilitres } from '../../lib/convert';
 import { type Measure, roundConverterResult, roundExactQuantity } from '../../lib/measure';
@@ -44,9 +44,7 @@ export function describeConversion(
   };
   const isMultiplied = multiplier.value !== 1;
   const writtenSuffix = isMultiplied ? ` × ${multiplier.text}` : '';
-  const spokenSuffix = isMultiplied
-    ? ` ${t('multiplier.spoken', { amount: spellFractions(multiplier.text) })}`
-    : '';
+  const spokenSuffix = isMultiplied ? ` ${spellMultiplier(multiplier)}` : '';
 
   return {
     caption: t(`converter.${getCaptionKey(fromUnit, toUnit)}`, {

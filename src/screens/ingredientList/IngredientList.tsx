@@ -10,9 +10,10 @@ import {
 import { FlatList, type ListRenderItemInfo } from 'react-native';
 
 import { t } from '../../i18n';
+import { isSearchQuery } from '../../lib/searchIngredients';
 import { useAnnouncement } from '../../ui/useAnnouncement';
 import { useScrollProps } from '../../ui/useScrollProps';
-import { createListItems, isSearchQuery, type ListItem } from './listItems';
+import { createListItems, type ListItem } from './listItems';
 import { renderListItem } from './renderListItem';
 
 /** The content of the first cell. It arrives by context, so the list does not render with it. */

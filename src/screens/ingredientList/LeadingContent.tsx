@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { t } from '../../i18n';
+import { isSearchQuery } from '../../lib/searchIngredients';
 import { EmptyState } from '../../ui/EmptyState';
-import { createListItems, FIRST_SECTION_HEADER, isSearchQuery } from './listItems';
+import { createListItems, FIRST_SECTION_HEADER } from './listItems';
 import { PinnedSection } from './PinnedSection';
 import { RecipeCard } from './RecipeCard';
 import { renderListItem } from './renderListItem';

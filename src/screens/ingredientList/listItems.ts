@@ -1,6 +1,6 @@
 import { INGREDIENTS } from '../../data/ingredients';
 import { CATEGORIES, type Category, type Ingredient } from '../../data/ingredientTypes';
-import { type SearchMatch, searchIngredients } from '../../lib/searchIngredients';
+import { isSearchQuery, type SearchMatch, searchIngredients } from '../../lib/searchIngredients';
 import { getListPosition, type ListPosition } from '../../ui/listStyles';
 
 export interface RowItem extends SearchMatch, ListPosition {}
@@ -8,10 +8,6 @@ export interface RowItem extends SearchMatch, ListPosition {}
 export type ListItem = { key: string } & (
   { type: 'sectionHeader'; section: Category; rowCount: number } | ({ type: 'row' } & RowItem)
 );
-
-export function isSearchQuery(query: string): boolean {
-  return query.trim() !== '';
-}
 
 /**
  * Rows are keyed by their index among all rows, so a keystroke updates the mounted rows and does

@@ -5,7 +5,7 @@ import { INGREDIENTS } from '../../data/ingredients';
 import { t } from '../../i18n';
 import { formatDensityLine } from '../../i18n/formatDensity';
 import type { RecipeLine } from '../../lib/recipe/types';
-import { searchIngredients } from '../../lib/searchIngredients';
+import { isSearchQuery, searchIngredients } from '../../lib/searchIngredients';
 import { useCupStandard } from '../../state/appContext';
 import { SPACING } from '../../theme';
 import { AppText } from '../../ui/AppText';
@@ -21,7 +21,7 @@ export function IngredientPickerSheet({ line }: { line: RecipeLine }): ReactElem
   const { applyCorrection, commonOptions } = useCorrectionOptions(line);
   const [query, setQuery] = useState('');
 
-  const isSearching = query.trim() !== '';
+  const isSearching = isSearchQuery(query);
   const ingredients = isSearching
     ? searchIngredients(query).map(({ ingredient }) => ingredient)
     : INGREDIENTS;

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { MultiplierPicker } from '../../components/MultiplierPicker';
 import { t } from '../../i18n';
-import { spellFractions } from '../../i18n/formatMeasure';
+import { spellMultiplier } from '../../i18n/formatMeasure';
 import type { Multiplier } from '../../lib/multipliers';
 import type { RecipeLine, RecipeTarget } from '../../lib/recipe/types';
 import { useRecipe } from '../../state/appContext';
@@ -41,7 +41,7 @@ export function RecipeControls({
   const target = useRecipe((state) => state.target);
   const updateRecipe = useRecipe((state) => state.updateRecipe);
   const summary = formatSummary(lines);
-  const spokenMultiplier = t('multiplier.spoken', { amount: spellFractions(multiplier.text) });
+  const spokenMultiplier = spellMultiplier(multiplier);
   useAnnouncement(`${t(`recipe.targets.${target}`)}, ${spokenMultiplier}, ${summary}`, {
     announcesInitialText: true,
   });
