@@ -1,6 +1,6 @@
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
-import { type ReactElement, useEffect, useMemo } from 'react';
+import { type ReactElement, useDeferredValue, useEffect, useMemo } from 'react';
 
 import { t } from '../i18n';
 import { usePreferences } from '../state/appContext';
@@ -13,6 +13,8 @@ const STORAGE_TOAST_DURATION_MS = 6000;
 export function RootNavigator(): ReactElement {
   const { colors, colorScheme } = useTheme();
   const hasStorageFailed = usePreferences((state) => state.hasStorageFailed);
+  // False for the first frame, which shows no toast.
+  const isToastHostMounted = useDeferredValue(true, false);
 
   // The navigators' background shows during transitions.
   const navigationTheme = useMemo(() => {
@@ -23,15 +25,17 @@ export function RootNavigator(): ReactElement {
   useEffect(() => hideSplashScreen(), []);
 
   useEffect(() => {
-    if (hasStorageFailed) showToast(t('common.storageFailed'), STORAGE_TOAST_DURATION_MS);
-  }, [hasStorageFailed]);
+    if (hasStorageFailed && isToastHostMounted) {
+      showToast(t('common.storageFailed'), STORAGE_TOAST_DURATION_MS);
+    }
+  }, [hasStorageFailed, isToastHostMounted]);
 
   return (
     <ThemeProvider value={navigationTheme}>
       <SheetHost>
         <Stack screenOptions={{ headerShown: false }} />
       </SheetHost>
-      <ToastHost />
+      {isToastHostMounted && <ToastHost />}
     </ThemeProvider>
   );
 }
