@@ -48,6 +48,28 @@ test('scrolling reaches the last ingredient', async ({ page }) => {
   }).toPass({ intervals: [100] });
 });
 
+test('typing in a scrolled list shows the best match', async ({ page }) => {
+  await page.goto('/');
+  await getControl(page, 'ingredient-row-flour-rye').waitFor();
+  await getControl(page, 'ingredient-list').evaluate((list) => list.scrollBy(0, 600));
+  await expect(getControl(page, 'recipe-card')).not.toBeInViewport();
+
+  await getControl(page, 'search-input').pressSequentially('s');
+
+  await expect(getControl(page, 'ingredient-row-flour-self-raising')).toBeInViewport();
+});
+
+for (const height of [568, 844, 1366]) {
+  test(`search results fill a window ${height} pt high`, async ({ page }) => {
+    await page.setViewportSize({ width: 390, height });
+    await page.goto('/');
+
+    await getControl(page, 'search-input').pressSequentially('s');
+
+    await expect(page.getByTestId(/^ingredient-row-/).last()).not.toBeInViewport({ ratio: 1 });
+  });
+}
+
 test('a unit sheet changes the unit and closes', async ({ page }) => {
   await page.goto('/ingredient/flour-plain');
   await selectUnit(page, 'to', 'oz');

@@ -36,8 +36,8 @@ function createIndexEntry(ingredient: Ingredient, alias: string | null): IndexEn
   };
 }
 
-/** Builds the index on the first search, which keeps it out of start-up. */
-function getSearchIndex(): IndexEntry[] {
+/** Builds the index on the first call, which keeps it out of start-up. */
+export function loadSearchIndex(): IndexEntry[] {
   searchIndex ??= INGREDIENTS.flatMap((ingredient) =>
     [null, ...ingredient.aliases].map((alias) => createIndexEntry(ingredient, alias)),
   );
@@ -73,7 +73,7 @@ export function searchIngredients(query: string): SearchMatch[] {
 
   const joinedQuery = queryWords.join('');
   const bestMatches = new Map<Ingredient, { alias: string | null; rank: number }>();
-  for (const entry of getSearchIndex()) {
+  for (const entry of loadSearchIndex()) {
     const entryRank = rankEntry(entry, queryWords, joinedQuery);
     if (entryRank === null) continue;
     const rank = entryRank + (entry.alias === null ? 0 : ALIAS_RANK_OFFSET);

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { t } from '../i18n';
@@ -10,17 +10,34 @@ import { createThemedStyles, useIsLargeText } from './themeContext';
 
 const CLEAR_LABEL = t('search.clearField');
 
+const ClearButton = memo(function ClearButton({
+  onChangeText,
+}: Pick<SearchFieldProps, 'onChangeText'>): ReactElement {
+  const styles = useStyles();
+  return (
+    <FlatPressable
+      aria-label={CLEAR_LABEL}
+      onPress={() => onChangeText('')}
+      style={styles.clearButton}
+    >
+      <Icon name="close" />
+    </FlatPressable>
+  );
+});
+
 interface SearchFieldProps {
   label: string;
   value: string;
   onChangeText: (text: string) => void;
+  onFocus?: () => void;
   testID: string;
 }
 
-export function SearchField({
+export const SearchField = memo(function SearchField({
   label,
   value,
   onChangeText,
+  onFocus,
   testID,
 }: SearchFieldProps): ReactElement {
   const styles = useStyles();
@@ -36,20 +53,16 @@ export function SearchField({
         returnKeyType="search"
         value={value}
         onChangeText={onChangeText}
+        onFocus={onFocus}
         testID={testID}
       />
-      {value !== '' && (
-        <FlatPressable
-          aria-label={CLEAR_LABEL}
-          onPress={() => onChangeText('')}
-          style={styles.clearButton}
-        >
-          <Icon name="close" />
-        </FlatPressable>
-      )}
+      {/* Hiding the button costs a keystroke less than unmounting it. */}
+      <View style={value === '' && styles.hidden}>
+        <ClearButton onChangeText={onChangeText} />
+      </View>
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles(({ colors, colorScheme }) => ({
   field: {
@@ -63,5 +76,6 @@ const useStyles = createThemedStyles(({ colors, colorScheme }) => ({
     borderWidth: BORDER_WIDTHS.outline,
     borderRadius: RADII.button,
   },
+  hidden: { display: 'none' },
   clearButton: { alignItems: 'center', justifyContent: 'center' },
 }));

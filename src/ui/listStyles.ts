@@ -3,6 +3,8 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import { BORDER_WIDTHS, RADII, SPACING } from '../theme';
 import { createThemedStyles } from './themeContext';
 
+export const MINIMUM_ROW_HEIGHT = 56;
+
 export interface ListPosition {
   isFirst?: boolean;
   isLast?: boolean;
@@ -30,7 +32,7 @@ export const useListStyles = createThemedStyles(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
-    minHeight: 56,
+    minHeight: MINIMUM_ROW_HEIGHT,
     paddingHorizontal: 14,
     paddingVertical: SPACING.sm,
     backgroundColor: colors.surface,

@@ -26,7 +26,8 @@ describe('the catalogue', () => {
     renderApp();
     const laterSections = screen
       .getByTestId('ingredient-list')
-      .props.data.flatMap((item) => item.section ?? []);
+      .props.data.flat()
+      .flatMap((item) => item.section ?? []);
 
     expect(screen.getByRole('heading', { name: 'Flours and starches' })).toBeOnTheScreen();
     expect(laterSections).toEqual([
@@ -84,6 +85,18 @@ describe('search', () => {
     renderApp();
     enterText('search-input', 'saffron');
     pressButton('Clear search');
+    expect(screen.getByTestId('ingredient-row-flour-plain')).toBeOnTheScreen();
+  });
+
+  it('has no clear button while the field is empty', () => {
+    renderApp();
+    expect(screen.queryByRole('button', { name: 'Clear the search field' })).toBeNull();
+  });
+
+  it('returns to the catalogue with the clear button', () => {
+    renderApp();
+    enterText('search-input', 'salt');
+    pressButton('Clear the search field');
     expect(screen.getByTestId('ingredient-row-flour-plain')).toBeOnTheScreen();
   });
 

@@ -7,24 +7,12 @@ import { usePinToggle } from '../../components/usePinToggle';
 import { t } from '../../i18n';
 import { formatDensity } from '../../i18n/formatDensity';
 import { useCupStandard, useIsPinned } from '../../state/appContext';
-import { TEXT_STYLES } from '../../theme';
-import { AppText } from '../../ui/AppText';
-import { Icon } from '../../ui/Icon';
 import { useListRowStyle } from '../../ui/listStyles';
 import { createThemedStyles, useIsLargeText, useTheme } from '../../ui/themeContext';
 import type { RowItem } from './listItems';
+import { PER_CUP_SUFFIX, RowColumns, RowTextsContext } from './RowColumns';
 
 const LONG_PRESS_DURATION_MS = 400;
-const PER_CUP = t('measure.perCupSuffix');
-const PER_CUP_SUFFIX = (
-  <AppText
-    variant="caption"
-    color="textMuted"
-    style={{ lineHeight: TEXT_STYLES.quantity.lineHeight }}
-  >
-    {PER_CUP}
-  </AppText>
-);
 const PIN_ACTIONS = [{ name: 'togglePin', label: t('pins.pin') }];
 const UNPIN_ACTIONS = [{ name: 'togglePin', label: t('pins.unpin') }];
 
@@ -63,7 +51,7 @@ export const IngredientRow = memo(function IngredientRow({
       accessible
       accessibilityRole="button"
       accessibilityHint={spoken}
-      accessibilityLabel={`${ingredient.name}, ${subtitle}, ${cupWeight}${PER_CUP}, ${density}${isPinned ? `, ${t('pins.pinned')}` : ''}`}
+      accessibilityLabel={`${ingredient.name}, ${subtitle}, ${cupWeight}${PER_CUP_SUFFIX}, ${density}${isPinned ? `, ${t('pins.pinned')}` : ''}`}
       accessibilityActions={isPinned ? UNPIN_ACTIONS : PIN_ACTIONS}
       onAccessibilityAction={() => togglePin(ingredient.id)}
       delayLongPress={LONG_PRESS_DURATION_MS}
@@ -76,31 +64,10 @@ export const IngredientRow = memo(function IngredientRow({
       rippleColor={colors.border}
     >
       {/* On Android this button cannot draw per-side borders, so an inner view has the row style. */}
-
       <View style={[rowStyle, isLargeText && styles.stackedRow, isPressed && styles.pressedRow]}>
-        <View style={!isLargeText && styles.names}>
-          <AppText variant="bodyBold">
-            {ingredient.name}
-            {isPinned && (
-              <>
-                {'\u00a0'}
-                <Icon name="pin" size={16} color="primary" />
-              </>
-            )}
-          </AppText>
-          <AppText variant="caption" color="textMuted">
-            {subtitle}
-          </AppText>
-        </View>
-        <View style={!isLargeText && styles.figures}>
-          <AppText variant="quantity">
-            {cupWeight}
-            {PER_CUP_SUFFIX}
-          </AppText>
-          <AppText variant="caption" color="textMuted">
-            {density}
-          </AppText>
-        </View>
+        <RowTextsContext value={{ name: ingredient.name, subtitle, cupWeight, density }}>
+          <RowColumns isPinned={isPinned} isStacked={isLargeText} />
+        </RowTextsContext>
       </View>
     </BaseButton>
   );
@@ -109,7 +76,4 @@ export const IngredientRow = memo(function IngredientRow({
 const useStyles = createThemedStyles(({ colors }) => ({
   stackedRow: { flexDirection: 'column', alignItems: 'stretch', gap: 0 },
   pressedRow: { backgroundColor: colors.accentMuted },
-  names: { flex: 1 },
-
-  figures: { alignItems: 'flex-end' },
 }));

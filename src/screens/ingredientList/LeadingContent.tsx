@@ -2,9 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { t } from '../../i18n';
-import { isSearchQuery } from '../../lib/searchIngredients';
 import { EmptyState } from '../../ui/EmptyState';
-import { createListItems, FIRST_SECTION_HEADER } from './listItems';
+import { FIRST_SECTION_HEADER, type ListItems } from './listItems';
 import { PinnedSection } from './PinnedSection';
 import { RecipeCard } from './RecipeCard';
 import { renderListItem } from './renderListItem';
@@ -14,12 +13,12 @@ const CATALOGUE_HEADER = (
   <>
     <RecipeCard />
     <PinnedSection />
-    {renderListItem(FIRST_SECTION_HEADER)}
+    {renderListItem(FIRST_SECTION_HEADER, 0)}
   </>
 );
 
 interface LeadingContentProps {
-  query: string;
+  listItems: ListItems;
   /** True while the rest of the list still shows the previous query. */
   isListStale: boolean;
   onClearSearch: () => void;
@@ -27,20 +26,18 @@ interface LeadingContentProps {
 
 /** The top of the list, which is what shows above the keyboard. */
 export function LeadingContent({
-  query,
+  listItems: { matchCount, leadingItems, trailingItems },
   isListStale,
   onClearSearch,
 }: LeadingContentProps): ReactElement {
   const { height: windowHeight } = useWindowDimensions();
 
-  const { leadingItems, trailingItems } = createListItems(query);
-
   return (
     // A short result pushes the stale rows off the screen until they unmount.
     <View style={isListStale && trailingItems.length === 0 && { minHeight: windowHeight }}>
-      <View style={isSearchQuery(query) && styles.hidden}>{CATALOGUE_HEADER}</View>
+      <View style={matchCount !== null && styles.hidden}>{CATALOGUE_HEADER}</View>
       {leadingItems.map(renderListItem)}
-      {leadingItems.length === 0 && (
+      {matchCount === 0 && (
         <EmptyState
           title={t('search.noMatches')}
           message={t('search.noMatchesHelp')}

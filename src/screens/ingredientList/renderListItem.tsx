@@ -4,10 +4,11 @@ import { IngredientRow } from './IngredientRow';
 import type { ListItem } from './listItems';
 import { SectionHeader } from './SectionHeader';
 
-export function renderListItem({ key, ...item }: ListItem): ReactElement {
+/** Items are keyed by index, so a keystroke updates the mounted rows and does not replace them. */
+export function renderListItem(item: ListItem, index: number): ReactElement {
   return item.type === 'row' ? (
-    <IngredientRow key={key} {...item} />
+    <IngredientRow key={index} {...item} />
   ) : (
-    <SectionHeader key={key} {...item} />
+    <SectionHeader key={index} {...item} />
   );
 }
