@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { getControl, selectUnit, tapButton, tapControl, test } from './fixtures';
+import { openScene } from './scenes';
 
 const COOKIE_RECIPE = [
   '2 1/4 cups all-purpose flour',
@@ -62,9 +63,12 @@ test('typing in a scrolled list shows the best match', async ({ page }) => {
 for (const height of [568, 844, 1366]) {
   test(`search results fill a window ${height} pt high`, async ({ page }) => {
     await page.setViewportSize({ width: 390, height });
-    await page.goto('/');
+    // The list has measured the catalogue before the search changes its cells.
+    await openScene(page, 'larder-no-pins');
 
     await getControl(page, 'search-input').pressSequentially('s');
+    // The sixth match, which arrives with the deferred rows.
+    await getControl(page, 'ingredient-row-seeds-sesame').waitFor();
 
     await expect(page.getByTestId(/^ingredient-row-/).last()).not.toBeInViewport({ ratio: 1 });
   });
