@@ -20,7 +20,6 @@ export function CupStandardPicker({ onSelect }: { onSelect?: () => void }): Reac
           key={cupStandard}
           title={t(`cupStandard.${cupStandard}`)}
           detail={formatCupVolume(cupStandard)}
-
           isSelected={cupStandard === selectedStandard}
           showsCheck
           testID={`cup-standard-${cupStandard}`}

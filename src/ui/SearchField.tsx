@@ -56,7 +56,7 @@ export const SearchField = memo(function SearchField({
         onFocus={onFocus}
         testID={testID}
       />
-      {/* Hiding the button costs a keystroke less than unmounting it. */}
+      {/* The button stays mounted, so the first keystroke does not have to mount it. */}
       <View style={value === '' && styles.hidden}>
         <ClearButton onChangeText={onChangeText} />
       </View>

@@ -81,6 +81,5 @@ export function AmountCard({ store }: { store: ConverterStore }): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-
   units: { flexDirection: 'row', alignItems: 'center', gap: 6 },
 });

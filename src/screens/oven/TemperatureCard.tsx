@@ -84,7 +84,6 @@ export function TemperatureCard(): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-
   // As tall as the equivalents, so that the chart does not move when a hint replaces them.
   readout: { minHeight: 46, justifyContent: 'center' },
   rangeHelp: { paddingLeft: SPACING.xl + SPACING.xs },

@@ -23,7 +23,6 @@ export function LengthUnitControl({
       selectedValue={selectedUnit}
       getText={(unit) => t(`tins.units.${unit}`)}
       getHint={(unit) => t(`tins.spokenUnits.${unit}`)}
-
       {...controlProps}
     />
   );
